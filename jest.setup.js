@@ -1,0 +1,4 @@
+/* global jest */
+jest.mock("react-native-safe-area-context", () => {
+  return require("react-native-safe-area-context/jest/mock").default;
+});

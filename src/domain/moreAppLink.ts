@@ -1,0 +1,5 @@
+export interface MoreAppLink {
+  name: string;
+  /** A store-agnostic https address. */
+  url: string;
+}
