@@ -13,6 +13,8 @@ export interface Services {
   billing: Billing;
   keyValueStore: KeyValueStore;
   moreAppLinks: MoreAppLink[];
+  /** `AccessibilityInfo`'s method on a phone. It is a service because react-native-web always reports true. */
+  isScreenReaderEnabled(): Promise<boolean>;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Language } from "@/domain/settings";
+import { colors } from "@/theme/colors";
+import { sizes, spacing } from "@/theme/layout";
+
+import { AppText } from "./AppText";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+interface ListRowProps extends Omit<TouchableProps, "children"> {
+  title: string;
+  titleLanguage?: Language;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+/** A row that is a button when it has `onPress`, and otherwise one element for screen readers. */
+export function ListRow({
+  title,
+  titleLanguage,
+  subtitle,
+  leading,
+  trailing,
+  style,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText weight={800} language={titleLanguage}>
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="secondary" color={colors.secondaryText}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {trailing}
+    </>
+  );
+  if (!touchableProps.onPress) {
+    return (
+      <View accessible aria-label={touchableProps["aria-label"]} style={[styles.row, style]}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable style={[styles.row, style]} {...touchableProps}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.buttonHeight,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import { canOpenLesson } from "@/domain/access";
+import type { Lesson } from "@/domain/content";
+import { getInitialProgress } from "@/domain/lessonFlow";
+import { useEntitlement } from "@/hooks/useEntitlement";
+import { useUnfinishedLesson } from "@/hooks/useProgress";
+
+import { useRootNavigation } from "./routes";
+
+/**
+ * The only way into Practice: it resumes or starts the lesson, or opens the Paywall if the lesson
+ * is locked. With `action` "replace", Practice takes the calling screen's position in the stack.
+ */
+export function useOpenLesson(
+  action: "navigate" | "replace" = "navigate",
+): (lesson: Lesson) => void {
+  const navigation = useRootNavigation();
+  const { isPremium } = useEntitlement();
+  const unfinishedLesson = useUnfinishedLesson();
+
+  return (lesson) => {
+    if (!canOpenLesson(lesson, isPremium)) {
+      navigation.navigate("Paywall");
+      return;
+    }
+    const params = { initialProgress: getInitialProgress(lesson, unfinishedLesson) };
+    if (action === "replace") navigation.replace("Practice", params);
+    else navigation.navigate("Practice", params);
+  };
+}
