@@ -1,0 +1,62 @@
+import "react-native-get-random-values";
+import { useQueryClient } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { v4 as createUuid } from "uuid";
+
+import type { Lesson, Sentence } from "@/domain/content";
+import { evaluateLessonCompletion } from "@/domain/lessonCompletion";
+import { formatLocalDate } from "@/domain/localDate";
+import type { LessonProgress, LessonResult, SentenceResult } from "@/domain/progress";
+
+import { useAppData, useAppStore } from "./useAppStore";
+import { invalidateStatistics } from "./useStatistics";
+
+export interface ProgressActions {
+  saveAttempt(lesson: Lesson, sentence: Sentence, result: SentenceResult): void;
+  saveUnfinishedLesson(progress: LessonProgress): void;
+  /** Keeps the lesson's best stars and clears the unfinished lesson. */
+  completeLesson(progress: LessonProgress): { isNewBest: boolean };
+}
+
+/** The results by lesson id. */
+export function useLessonResults(): Record<string, LessonResult> {
+  return useAppData("lessonResults");
+}
+
+export function useUnfinishedLesson(): LessonProgress | null {
+  return useAppData("unfinishedLesson");
+}
+
+/** The returned object and its functions keep their identity across renders. */
+export function useProgressActions(): ProgressActions {
+  const store = useAppStore();
+  const queryClient = useQueryClient();
+  return useMemo<ProgressActions>(
+    () => ({
+      saveAttempt(lesson, sentence, result) {
+        const now = new Date();
+        store.saveAttempt({
+          ...result,
+          id: createUuid(),
+          sentenceId: sentence.id,
+          lessonId: lesson.id,
+          pattern: sentence.pattern,
+          createdAt: now.toISOString(),
+          localDate: formatLocalDate(now),
+        });
+        invalidateStatistics(queryClient);
+      },
+      saveUnfinishedLesson(progress) {
+        store.saveUnfinishedLesson(progress);
+      },
+      completeLesson(progress) {
+        const earlierResult = store.getData().lessonResults[progress.lesson.id];
+        const { result, isNewBest } = evaluateLessonCompletion(progress, earlierResult, new Date());
+        if (result !== null) store.saveLessonResult(result);
+        store.saveUnfinishedLesson(null);
+        return { isNewBest };
+      },
+    }),
+    [store, queryClient],
+  );
+}

@@ -1,0 +1,12 @@
+import { useMemo } from "react";
+
+import { computeStreak, type Streak } from "@/domain/streak";
+
+import { useAppData } from "./useAppStore";
+import { useToday } from "./useToday";
+
+export function useStreak(): Streak {
+  const practiceDates = useAppData("practiceDates");
+  const today = useToday();
+  return useMemo(() => computeStreak(practiceDates, today), [practiceDates, today]);
+}
