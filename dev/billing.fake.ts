@@ -1,4 +1,3 @@
-
 import { entitlementSchema, PLAN_IDS, type Entitlement, type PlanId } from "@/domain/entitlement";
 import { BillingError, type Billing, type BillingErrorCode } from "@/services/billing";
 import type { KeyValueStore } from "@/storage/keyValueStore";
@@ -25,7 +24,7 @@ export interface FakeBilling extends Billing {
 }
 
 /** Outside the app's key prefix, so that Reset data leaves the subscription in place. */
-const SUBSCRIPTION_KEY = "dev/subscription";
+const SUBSCRIPTION_KEY = "dev:subscription";
 const MANAGE_SUBSCRIPTION_URL = "https://example.com/subscriptions";
 
 const PLAN_DETAILS: Record<PlanId, { displayPrice: string; duration: Duration }> = {

@@ -1,20 +1,35 @@
-import type { Services } from "@/hooks/useServices";
+import { App } from "@/App";
+import { createPhoneMicrophone } from "@/services/phone/phoneMicrophone";
+import { createPhonePlayback } from "@/services/phone/phonePlayback";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
+import { useEffect, useState, type ReactNode } from "react";
+import { Platform } from "react-native";
 
-import { App } from "@/App";
 
-import { createFakeBilling } from "./billing.fake";
 import { createBrowserMicrophone } from "./browserMicrophone";
 import { createBrowserPlayback } from "./browserPlayback";
-import { SAMPLE_MORE_APP_LINKS } from "./sampleMoreAppLinks";
+import { parseScenario } from "./scenario";
+import { createScenarioServices } from "./scenarioServices";
+import { seedScenario } from "./seedScenario";
 
-const services: Services = {
-  microphone: createBrowserMicrophone(),
-  playback: createBrowserPlayback(),
-  billing: createFakeBilling({ keyValueStore: AsyncStorage }),
+const isBrowser = Platform.OS === "web";
+const scenario = parseScenario(
+  isBrowser ? window.location.search : (process.env.EXPO_PUBLIC_SCENARIO ?? ""),
+);
+const services = createScenarioServices(scenario, {
+  microphone: isBrowser ? createBrowserMicrophone() : createPhoneMicrophone(),
+  playback: isBrowser ? createBrowserPlayback() : createPhonePlayback(),
   keyValueStore: AsyncStorage,
-  moreAppLinks: SAMPLE_MORE_APP_LINKS,
-};
+});
+const seeding = seedScenario(scenario, AsyncStorage);
 
-registerRootComponent(() => <App services={services} />);
+function DevApp(): ReactNode {
+  const [isSeeded, setIsSeeded] = useState(false);
+  useEffect(() => {
+    seeding.then(() => setIsSeeded(true));
+  }, []);
+  return isSeeded && <App services={services} />;
+}
+
+registerRootComponent(DevApp);

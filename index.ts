@@ -1,0 +1,20 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+
+import { App } from "@/App";
+import moreAppLinks from "@/data/moreAppLinks.json";
+import type { Services } from "@/hooks/useServices";
+import { createPhoneMicrophone } from "@/services/phone/phoneMicrophone";
+import { createPhonePlayback } from "@/services/phone/phonePlayback";
+import { unavailableBilling } from "@/services/unavailableBilling";
+
+const services: Services = {
+  microphone: createPhoneMicrophone(),
+  playback: createPhonePlayback(),
+  billing: unavailableBilling,
+  keyValueStore: AsyncStorage,
+  moreAppLinks,
+};
+
+registerRootComponent(() => createElement(App, { services }));
