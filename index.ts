@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
 import { createElement } from "react";
+import { AccessibilityInfo } from "react-native";
 
 import { App } from "@/App";
 import moreAppLinks from "@/data/moreAppLinks.json";
@@ -15,6 +16,7 @@ const services: Services = {
   billing: unavailableBilling,
   keyValueStore: AsyncStorage,
   moreAppLinks,
+  isScreenReaderEnabled: AccessibilityInfo.isScreenReaderEnabled,
 };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -4,8 +4,7 @@ import { createPhonePlayback } from "@/services/phone/phonePlayback";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
 import { useEffect, useState, type ReactNode } from "react";
-import { Platform } from "react-native";
-
+import { AccessibilityInfo, Platform } from "react-native";
 
 import { createBrowserMicrophone } from "./browserMicrophone";
 import { createBrowserPlayback } from "./browserPlayback";
@@ -21,6 +20,8 @@ const services = createScenarioServices(scenario, {
   microphone: isBrowser ? createBrowserMicrophone() : createPhoneMicrophone(),
   playback: isBrowser ? createBrowserPlayback() : createPhonePlayback(),
   keyValueStore: AsyncStorage,
+  // A browser cannot detect a screen reader.
+  isScreenReaderEnabled: isBrowser ? async () => false : AccessibilityInfo.isScreenReaderEnabled,
 });
 const seeding = seedScenario(scenario, AsyncStorage);
 

@@ -11,7 +11,7 @@ import type { Scenario } from "./scenario";
 import { createScenarioMicrophone } from "./scenarioMicrophone";
 
 /** The real services of the device or browser that runs the dev entry. */
-export type PlatformServices = Pick<Services, "microphone" | "playback" | "keyValueStore">;
+export type PlatformServices = Omit<Services, "billing" | "moreAppLinks">;
 
 function createScenarioBilling(
   { billing: name, billingDelayMs = 0 }: Scenario,
@@ -50,6 +50,7 @@ export function createScenarioServices(
   platformServices: PlatformServices,
 ): Services {
   return {
+    ...platformServices,
     microphone: scenario.microphone
       ? createScenarioMicrophone(scenario.microphone, scenario.phrasesMs)
       : platformServices.microphone,
