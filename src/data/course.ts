@@ -9,7 +9,7 @@ import type {
 } from "@/domain/content";
 import { getSentenceTopic } from "@/domain/content";
 
-import { CLIP_ASSET_LOADERS, CONTENT_LOADERS } from "./generated/loaders";
+import { CLIP_ASSET_LOADERS, CONTENT_LOADERS } from "./levelLoaders";
 import sampleTexts from "./generated/sampleTexts.json";
 
 export function getLessons(level: Level, section: Section): Lesson[] {
