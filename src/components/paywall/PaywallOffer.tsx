@@ -1,0 +1,136 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { useParentalGate } from "@/components/parental-gate/useParentalGate";
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Mascot } from "@/components/ui/Mascot";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import type { PlanId } from "@/domain/entitlement";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { classifyBillingError, usePlans, type BillingTransaction } from "@/hooks/useBilling";
+import { spacing } from "@/theme/layout";
+
+import { BenefitList } from "./BenefitList";
+import { OutcomeNotice } from "./OutcomeNotice";
+import { PlanList, PlanListSkeleton } from "./PlanList";
+import { PlansFailure } from "./PlansFailure";
+import { SubscriptionTerms } from "./SubscriptionTerms";
+
+const MASCOT_SIZE = 88;
+
+/** Below this window height, in points divided by the font scale, the terms scroll. */
+const PINNED_TERMS_MINIMUM_HEIGHT = 740;
+
+export function PaywallOffer({
+  startTransaction,
+  pendingTransaction,
+  lastTransaction,
+  outcome,
+  clearOutcome,
+}: BillingTransaction): ReactElement {
+  const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const { runAfterGate, gateSheet } = useParentalGate();
+  const plansQuery = usePlans();
+  const [selectedPlanId, setSelectedPlanId] = useState<PlanId>();
+
+  const plans = plansQuery.data;
+  const selectedPlan = plans?.find((plan) => plan.id === selectedPlanId) ?? plans?.[0];
+  const isPending = pendingTransaction !== undefined;
+  const isPurchasing = pendingTransaction?.type === "purchase";
+  const hasPurchaseTimedOut = outcome === "timeout" && lastTransaction?.type === "purchase";
+  const isTall = height / fontScale >= PINNED_TERMS_MINIMUM_HEIGHT;
+  useAnnouncement(isPending ? t("paywall.waitingForStore") : null);
+
+  function getSubscribeLabel(): string {
+    if (isPurchasing) return t("paywall.waitingForStore");
+    return t(hasPurchaseTimedOut ? "common.tryAgain" : "paywall.subscribe");
+  }
+
+  function purchaseSelectedPlan(): void {
+    if (!selectedPlan) return;
+    runAfterGate(() => startTransaction({ type: "purchase", planId: selectedPlan.id }));
+  }
+
+  function selectPlan(planId: PlanId): void {
+    setSelectedPlanId(planId);
+    clearOutcome();
+  }
+
+  const header = (
+    <ScreenHeader
+      dismissAction="close"
+      trailing={
+        <Button
+          isCompact
+          variant="text"
+          label={t("paywall.restore")}
+          isBusy={pendingTransaction?.type === "restore"}
+          disabled={isPurchasing}
+          style={styles.restore}
+          onPress={() => startTransaction({ type: "restore" })}
+        />
+      }
+    />
+  );
+
+  if (plansQuery.isError) {
+    return (
+      <Screen header={header} footer={outcome && <OutcomeNotice outcome={outcome} />}>
+        <PlansFailure
+          failure={classifyBillingError(plansQuery.error)}
+          onRetry={() => void plansQuery.refetch()}
+        />
+      </Screen>
+    );
+  }
+
+  const terms = <SubscriptionTerms plan={selectedPlan} isDisabled={isPending} />;
+  return (
+    <Screen
+      header={header}
+      contentStyle={styles.content}
+      footer={
+        <>
+          <OutcomeNotice outcome={outcome} />
+          <Button
+            label={getSubscribeLabel()}
+            isBusy={isPurchasing}
+            disabled={!selectedPlan || pendingTransaction?.type === "restore"}
+            onPress={purchaseSelectedPlan}
+          />
+          {isTall && terms}
+        </>
+      }
+    >
+      <View style={styles.heading}>
+        {isTall && <Mascot size={MASCOT_SIZE} />}
+        <AppText role="heading" variant="title" align="center">
+          {t("paywall.title")}
+        </AppText>
+      </View>
+      <BenefitList />
+      {plans ? (
+        <PlanList
+          plans={plans}
+          selectedPlanId={selectedPlan?.id}
+          isDisabled={isPending}
+          onSelect={selectPlan}
+        />
+      ) : (
+        <PlanListSkeleton />
+      )}
+      {!isTall && terms}
+      {gateSheet}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  restore: { flexShrink: 1, marginRight: -spacing.md },
+  content: { justifyContent: "center", gap: spacing.lg, paddingBottom: spacing.sm },
+  heading: { alignItems: "center" },
+});

@@ -1,0 +1,54 @@
+import { curveMonotoneX, line } from "d3-shape";
+
+import { LIVELY_THRESHOLD_SEMITONES } from "@/analysis/constants";
+import type { LivelinessTrendDay } from "@/domain/statistics";
+
+/** The scale starts at 0 and reaches at least this value, so small changes stay small. */
+const MINIMUM_SCALE_SEMITONES = 2 * LIVELY_THRESHOLD_SEMITONES;
+
+export interface TrendPoint {
+  localDate: string;
+  x: number;
+  y: number;
+}
+
+export interface TrendLayout {
+  /** One for each day with attempts, oldest first. */
+  points: TrendPoint[];
+  linePath: string;
+  thresholdY: number;
+}
+
+interface ChartSize {
+  width: number;
+  height: number;
+  /** The distance that every point keeps from each edge. */
+  inset: number;
+}
+
+export function computeTrendLayout(
+  trend: readonly LivelinessTrendDay[],
+  { width, height, inset }: ChartSize,
+): TrendLayout {
+  const scaleSemitones = Math.max(
+    MINIMUM_SCALE_SEMITONES,
+    ...trend.map((day) => day.meanLivelinessSemitones ?? 0),
+  );
+  const getX = (dayIndex: number): number =>
+    inset + (dayIndex / (trend.length - 1)) * (width - 2 * inset);
+  const getY = (semitones: number): number =>
+    height - inset - (semitones / scaleSemitones) * (height - 2 * inset);
+
+  const points = trend.flatMap(({ localDate, meanLivelinessSemitones: semitones }, dayIndex) =>
+    semitones === null ? [] : [{ localDate, x: getX(dayIndex), y: getY(semitones) }],
+  );
+  const createLinePath = line<TrendPoint>()
+    .x((point) => point.x)
+    .y((point) => point.y)
+    .curve(curveMonotoneX);
+  return {
+    points,
+    linePath: createLinePath(points) ?? "",
+    thresholdY: getY(LIVELY_THRESHOLD_SEMITONES),
+  };
+}
