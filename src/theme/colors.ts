@@ -1,4 +1,4 @@
-import type { Topic } from "@/domain/content";
+import type { Section, Topic } from "@/domain/content";
 
 /** White on `base` and `strong` on `soft` have a contrast of at least 5:1. */
 export interface ColorSet {
@@ -43,3 +43,9 @@ export const colors = {
   scrim: "rgba(27, 33, 64, 0.55)",
   transparent: "transparent",
 } as const;
+
+export const sectionColors: Record<Section, ColorSet> = {
+  intonation: topicColors.statement,
+  rhythm: topicColors.rhythm,
+  mixed: topicColors.mixed,
+};

@@ -1,0 +1,3 @@
+export function ExplanationScreen(): null {
+  return null;
+}

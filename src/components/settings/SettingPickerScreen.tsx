@@ -1,0 +1,3 @@
+export function SettingPickerScreen(): null {
+  return null;
+}

@@ -1,0 +1,36 @@
+import { Children, type ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
+
+import { spacing } from "@/theme/layout";
+
+/** Above this text scale, half of a phone's width is narrower than a long word. */
+const MAXIMUM_TWO_COLUMN_FONT_SCALE = 1.2;
+
+interface TileGridProps extends ViewProps {
+  gap?: number;
+}
+
+/** Two columns of tiles, or one column with large text. A tile with `flexGrow` fills its cell. */
+export function TileGrid({
+  gap = spacing.sm,
+  style,
+  children,
+  ...viewProps
+}: TileGridProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const cellStyle = fontScale > MAXIMUM_TWO_COLUMN_FONT_SCALE ? styles.fullCell : styles.halfCell;
+  return (
+    <View style={[styles.grid, { gap }, style]} {...viewProps}>
+      {Children.map(children, (tile) => (
+        <View style={cellStyle}>{tile}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap" },
+  // The basis leaves room for the gap and is too wide for a third column.
+  halfCell: { flexBasis: "40%", flexGrow: 1 },
+  fullCell: { width: "100%" },
+});
