@@ -1,4 +1,3 @@
-
 import { LIVELY_THRESHOLD_SEMITONES } from "@/analysis/constants";
 import { getLessons, getLessonSentences } from "@/data/course";
 import type { Lesson, Sentence } from "@/domain/content";

@@ -113,8 +113,7 @@ export class AppStore {
     return this.writeQueue.runExclusive(async () => {
       const allKeys = await this.keyValueStore.getAllKeys();
       const appKeys = allKeys.filter((key) => key.startsWith(APP_KEY_PREFIX));
-      // AsyncStorage throws when multiRemove receives no key.
-      if (appKeys.length > 0) await this.keyValueStore.multiRemove(appKeys);
+      await this.keyValueStore.multiRemove(appKeys);
       this.writeQueue.discardPendingWrites();
       this.recordStore.discardCorruptValues();
       this.attemptLog.discardUnsavedAttempts();

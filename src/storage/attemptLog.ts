@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import type { Pattern } from "@/domain/content";
 import { type Attempt, attemptSchema } from "@/domain/progress";
 
@@ -5,6 +7,9 @@ import { getAttemptsKey } from "./keys";
 import type { KeyValueStore } from "./keyValueStore";
 import { parseRecord } from "./parseRecord";
 import type { WriteQueue } from "./writeQueue";
+
+/** Compiled, the schema validates several times faster on Hermes. */
+const compiledAttemptSchema = z.compile(attemptSchema);
 
 /**
  * The attempts, as JSON Lines under one key per local date. Saving only appends, so a corrupt
@@ -70,6 +75,6 @@ function parseAttempts(jsonLines: string, patterns?: readonly Pattern[]): Attemp
   return jsonLines
     .split("\n")
     .filter(hasPattern)
-    .map((line) => parseRecord(line, attemptSchema))
+    .map((line) => parseRecord(line, compiledAttemptSchema))
     .filter((attempt) => attempt !== null);
 }

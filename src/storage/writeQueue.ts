@@ -15,7 +15,7 @@ export class WriteQueue {
   /** Runs `operation` once every earlier operation has settled. */
   runExclusive<T>(operation: () => Promise<T>): Promise<T> {
     const result = this.lastOperation.then(operation);
-    this.lastOperation = Promise.allSettled([result]);
+    this.lastOperation = result.catch(() => undefined);
     return result;
   }
 
