@@ -56,7 +56,7 @@ export function ParentalGateSheet({ onPass, onClose }: ParentalGateSheetProps): 
           backgroundColor={primaryColors.soft}
           color={primaryColors.strong}
         />
-        <AppText role="heading" variant="subtitle" style={styles.title}>
+        <AppText role="heading" variant="heading" style={styles.title}>
           {t("parentalGate.title")}
         </AppText>
         <IconButton icon="close" label={t("common.cancel")} onPress={onClose} />

@@ -20,7 +20,9 @@ export function BenefitList(): ReactElement {
     <View style={styles.list}>
       {BENEFITS.map(({ name, topic }) => (
         <View key={name} style={styles.benefit}>
-          <TopicBadge topic={topic} size={BADGE_SIZE} />
+          <View>
+            <TopicBadge topic={topic} size={BADGE_SIZE} />
+          </View>
           <AppText weight={700} style={styles.text}>
             {t(`paywall.benefits.${name}`)}
           </AppText>

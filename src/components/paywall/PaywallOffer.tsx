@@ -14,15 +14,19 @@ import { classifyBillingError, usePlans, type BillingTransaction } from "@/hooks
 import { spacing } from "@/theme/layout";
 
 import { BenefitList } from "./BenefitList";
+import { LegalLinks } from "./LegalLinks";
 import { OutcomeNotice } from "./OutcomeNotice";
 import { PlanList, PlanListSkeleton } from "./PlanList";
 import { PlansFailure } from "./PlansFailure";
-import { SubscriptionTerms } from "./SubscriptionTerms";
+import { RenewalTerms } from "./RenewalTerms";
 
 const MASCOT_SIZE = 88;
 
-/** Below this window height, in points divided by the font scale, the terms scroll. */
-const PINNED_TERMS_MINIMUM_HEIGHT = 740;
+// Both are window heights in points, divided by the font scale.
+/** Below this height, the mascot is left out and the legal links scroll. */
+const FULL_LAYOUT_MINIMUM_HEIGHT = 740;
+/** Below this height, the renewal terms scroll too. */
+const PINNED_TERMS_MINIMUM_HEIGHT = 560;
 
 export function PaywallOffer({
   startTransaction,
@@ -42,7 +46,8 @@ export function PaywallOffer({
   const isPending = pendingTransaction !== undefined;
   const isPurchasing = pendingTransaction?.type === "purchase";
   const hasPurchaseTimedOut = outcome === "timeout" && lastTransaction?.type === "purchase";
-  const isTall = height / fontScale >= PINNED_TERMS_MINIMUM_HEIGHT;
+  const hasFullLayout = height / fontScale >= FULL_LAYOUT_MINIMUM_HEIGHT;
+  const areTermsPinned = height / fontScale >= PINNED_TERMS_MINIMUM_HEIGHT;
   useAnnouncement(isPending ? t("paywall.waitingForStore") : null);
 
   function getSubscribeLabel(): string {
@@ -88,7 +93,6 @@ export function PaywallOffer({
     );
   }
 
-  const terms = <SubscriptionTerms plan={selectedPlan} isDisabled={isPending} />;
   return (
     <Screen
       header={header}
@@ -102,12 +106,13 @@ export function PaywallOffer({
             disabled={!selectedPlan || pendingTransaction?.type === "restore"}
             onPress={purchaseSelectedPlan}
           />
-          {isTall && terms}
+          {areTermsPinned && <RenewalTerms plan={selectedPlan} />}
+          {hasFullLayout && <LegalLinks isDisabled={isPending} />}
         </>
       }
     >
       <View style={styles.heading}>
-        {isTall && <Mascot size={MASCOT_SIZE} />}
+        {hasFullLayout && <Mascot size={MASCOT_SIZE} />}
         <AppText role="heading" variant="title" align="center">
           {t("paywall.title")}
         </AppText>
@@ -123,7 +128,8 @@ export function PaywallOffer({
       ) : (
         <PlanListSkeleton />
       )}
-      {!isTall && terms}
+      {!areTermsPinned && <RenewalTerms plan={selectedPlan} />}
+      {!hasFullLayout && <LegalLinks isDisabled={isPending} />}
       {gateSheet}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
@@ -12,6 +12,9 @@ import { colors, topicColors } from "@/theme/colors";
 import { spacing } from "@/theme/layout";
 
 export const PATTERN_BADGE_SIZE = 36;
+
+/** At a font scale of 1. The percentage moves to its own line if it would leave the name less. */
+const NAME_MINIMUM_WIDTH = 120;
 
 interface AccuracyCardProps {
   accuracies: Record<Pattern, PatternAccuracy>;
@@ -41,6 +44,7 @@ interface AccuracyRowProps {
 
 function AccuracyRow({ pattern, accuracy }: AccuracyRowProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const patternName = t(`topics.${pattern}`);
   const percent = accuracy === null ? null : Math.round(accuracy * 100);
   const label =
@@ -52,7 +56,11 @@ function AccuracyRow({ pattern, accuracy }: AccuracyRowProps): ReactElement {
       <TopicBadge topic={pattern} size={PATTERN_BADGE_SIZE} />
       <View style={styles.details}>
         <View style={styles.labels}>
-          <AppText variant="secondary" weight={800} style={styles.name}>
+          <AppText
+            variant="secondary"
+            weight={800}
+            style={[styles.name, { flexBasis: NAME_MINIMUM_WIDTH * fontScale }]}
+          >
             {patternName}
           </AppText>
           {percent !== null && (
@@ -80,8 +88,8 @@ const styles = StyleSheet.create({
   labels: {
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "space-between",
+    alignItems: "flex-end",
     columnGap: spacing.sm,
   },
-  name: { flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

@@ -55,17 +55,18 @@ function ResetDataSheet({ onClose }: { onClose: () => void }): ReactElement {
             message={t("resetData.failureMessage")}
           />
         )}
-        <Button
-          variant="danger"
-          label={t("resetData.confirm")}
-          isBusy={isPending}
-          onPress={() => resetData()}
-        />
+        {/* This button covers Reset data's position, so that a double tap erases nothing. */}
         <Button
           variant="surface"
           label={t("resetData.cancel")}
           disabled={isPending}
           onPress={onClose}
+        />
+        <Button
+          variant="danger"
+          label={t("resetData.confirm")}
+          isBusy={isPending}
+          onPress={() => resetData()}
         />
       </StateMessage>
     </Sheet>

@@ -3,8 +3,8 @@ import { curveMonotoneX, line } from "d3-shape";
 import { LIVELY_THRESHOLD_SEMITONES } from "@/analysis/constants";
 import type { LivelinessTrendDay } from "@/domain/statistics";
 
-/** The scale starts at 0 and reaches at least this value, so small changes stay small. */
-const MINIMUM_SCALE_SEMITONES = 2 * LIVELY_THRESHOLD_SEMITONES;
+/** The scale extends at least this far to each side of the threshold, so both zones are visible. */
+const MINIMUM_ZONE_SEMITONES = 1;
 
 export interface TrendPoint {
   localDate: string;
@@ -30,14 +30,13 @@ export function computeTrendLayout(
   trend: readonly LivelinessTrendDay[],
   { width, height, inset }: ChartSize,
 ): TrendLayout {
-  const scaleSemitones = Math.max(
-    MINIMUM_SCALE_SEMITONES,
-    ...trend.map((day) => day.meanLivelinessSemitones ?? 0),
-  );
+  const dailyMeans = trend.flatMap((day) => day.meanLivelinessSemitones ?? []);
+  const minimum = Math.min(LIVELY_THRESHOLD_SEMITONES - MINIMUM_ZONE_SEMITONES, ...dailyMeans);
+  const maximum = Math.max(LIVELY_THRESHOLD_SEMITONES + MINIMUM_ZONE_SEMITONES, ...dailyMeans);
   const getX = (dayIndex: number): number =>
     inset + (dayIndex / (trend.length - 1)) * (width - 2 * inset);
   const getY = (semitones: number): number =>
-    height - inset - (semitones / scaleSemitones) * (height - 2 * inset);
+    inset + ((maximum - semitones) / (maximum - minimum)) * (height - 2 * inset);
 
   const points = trend.flatMap(({ localDate, meanLivelinessSemitones: semitones }, dayIndex) =>
     semitones === null ? [] : [{ localDate, x: getX(dayIndex), y: getY(semitones) }],
