@@ -30,34 +30,31 @@ export function HomeHeader(): ReactElement {
           {APP_NAME}
         </AppText>
       </View>
-      <View style={styles.chips}>
-        <Chip
-          icon="fire"
-          iconColor={hasStreak ? colors.streak : colors.outline}
-          text={String(currentDayCount)}
-          textLanguage="en"
-          aria-label={
-            hasStreak ? t("home.streakLabel", { count: currentDayCount }) : t("home.noStreakLabel")
-          }
-          onPress={() => navigation.navigate("Tabs", { screen: "Statistics" })}
-        />
-        <Chip
-          hasOptions
-          text={levelName.text}
-          textLanguage={levelName.language}
-          aria-label={t("home.levelLabel", { level: levelName.text })}
-          style={styles.levelChip}
-          onPress={() => navigation.navigate("SettingPicker", { setting: "level" })}
-        />
-      </View>
+      <Chip
+        icon="fire"
+        iconColor={hasStreak ? colors.streak : colors.outline}
+        text={String(currentDayCount)}
+        textLanguage="en"
+        aria-label={
+          hasStreak ? t("home.streakLabel", { count: currentDayCount }) : t("home.noStreakLabel")
+        }
+        onPress={() => navigation.navigate("Tabs", { screen: "Statistics" })}
+      />
+      <Chip
+        hasOptions
+        text={levelName.text}
+        textLanguage={levelName.language}
+        aria-label={t("home.levelLabel", { level: levelName.text })}
+        style={styles.levelChip}
+        onPress={() => navigation.navigate("SettingPicker", { setting: "level" })}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.sm, flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
-  // The brand takes the spare width of a shared line. On a line of their own, the chips fill it.
+  // The brand takes the spare width of a shared line. On a line of its own, the level chip fills it.
   brand: { flexGrow: 1000, flexDirection: "row", alignItems: "center", gap: spacing.xs },
-  chips: { flexGrow: 1, flexShrink: 1, flexDirection: "row", gap: spacing.sm },
   levelChip: { flexGrow: 1, flexShrink: 1 },
 });

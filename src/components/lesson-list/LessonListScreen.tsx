@@ -11,6 +11,7 @@ import type { RootScreenProps } from "@/navigation/routes";
 import { LessonRow } from "./LessonRow";
 import { LevelSummaryCard } from "./LevelSummaryCard";
 import { PatternLinks } from "./PatternLinks";
+import { RhythmStarGuide } from "./RhythmStarGuide";
 
 export function LessonListScreen({ route }: RootScreenProps<"LessonList">): ReactElement {
   const { section } = route.params;
@@ -25,6 +26,7 @@ export function LessonListScreen({ route }: RootScreenProps<"LessonList">): Reac
           <LessonRow key={lesson.id} lesson={lesson} />
         ))}
       </ListGroup>
+      {section === "rhythm" && <RhythmStarGuide />}
       {section === "mixed" && <PatternLinks />}
     </Screen>
   );

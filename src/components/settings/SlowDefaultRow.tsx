@@ -24,7 +24,7 @@ export function SlowDefaultRow(): ReactElement {
           <Switch
             value={slowDefault}
             thumbColor={colors.surface}
-            trackColor={{ false: colors.outline, true: primaryColors.base }}
+            trackColor={{ false: colors.outline, true: colors.success }}
           />
         </View>
       }
