@@ -1,7 +1,7 @@
 import { act, renderHook, type RenderHookResult, waitFor } from "@testing-library/react-native";
 import type { ComponentType, PropsWithChildren, ReactNode } from "react";
 import { Fragment } from "react";
-import { AppState, type AppStateStatus, Button } from "react-native";
+import { AppState, type AppStateStatus, Text } from "react-native";
 
 import { type Billing, BillingError } from "@/services/billing";
 import type { KeyValueStore } from "@/storage/keyValueStore";
@@ -33,7 +33,13 @@ export function createWrapper({
   return function Wrapper({ children }): ReactNode {
     return (
       <ServicesContext value={services}>
-        <AppDataProvider renderLoadError={(retry) => <Button title="Retry" onPress={retry} />}>
+        <AppDataProvider
+          renderLoadError={(retry) => (
+            <Text role="button" onPress={retry}>
+              Retry
+            </Text>
+          )}
+        >
           <InnerWrapper>{children}</InnerWrapper>
         </AppDataProvider>
       </ServicesContext>
