@@ -1,3 +1,28 @@
-export function SettingPickerScreen(): null {
-  return null;
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import type { RootScreenProps } from "@/navigation/routes";
+import { colors } from "@/theme/colors";
+
+import { SettingOptions } from "./SettingOptions";
+
+export function SettingPickerScreen({
+  route,
+  navigation,
+}: RootScreenProps<"SettingPicker">): ReactElement {
+  const { setting } = route.params;
+  const { t } = useTranslation();
+  return (
+    <Screen
+      header={<ScreenHeader title={t(`settings.names.${setting}`)} />}
+      footer={<Button label={t("settings.done")} onPress={() => navigation.goBack()} />}
+    >
+      <AppText color={colors.secondaryText}>{t(`settings.descriptions.${setting}`)}</AppText>
+      <SettingOptions setting={setting} />
+    </Screen>
+  );
 }
