@@ -10,5 +10,5 @@ module.exports = {
   orientation,
   ios: { bundleIdentifier: ios.bundleIdentifier },
   android: { package: android.package },
-  web: { output: "single", favicon: "../assets/icons/favicon.png" },
+  web: { output: "single", favicon: require.resolve("../assets/icons/favicon.png") },
 };
