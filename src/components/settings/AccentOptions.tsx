@@ -8,6 +8,7 @@ import { IconDisc } from "@/components/ui/IconDisc";
 import { Mascot } from "@/components/ui/Mascot";
 import { Notice } from "@/components/ui/Notice";
 import { Touchable } from "@/components/ui/Touchable";
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow";
 import { getExampleSentence } from "@/data/course";
 import { ACCENTS, type Accent } from "@/domain/content";
 import { usePlayback } from "@/hooks/usePlayback";
@@ -21,6 +22,7 @@ const MASCOT_SIZE = 72;
 
 export function AccentOptions(): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   const { playModel, stop, activeSource, hasFailed } = usePlayback();
@@ -40,7 +42,7 @@ export function AccentOptions(): ReactElement {
   return (
     <>
       <Card backgroundColor={colors.starSoft} style={styles.sample}>
-        <Mascot size={MASCOT_SIZE} />
+        {!isShortWindow && <Mascot size={MASCOT_SIZE} />}
         <AppText variant="secondary" weight={700} color={colors.starStrong} align="center">
           {t("accents.sampleLabel")}
         </AppText>

@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.md,
   },
-  compactRadio: { padding: spacing.xs },
+  compactRadio: { paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
   text: { flex: 1 },
 });

@@ -9,6 +9,7 @@ import { Icon } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { SectionLabel } from "@/components/ui/SectionLabel";
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useUpdateSettings } from "@/hooks/useSettings";
 import { colors } from "@/theme/colors";
@@ -21,6 +22,7 @@ const STEPS = ["gradeSystem", "level", "accent"] as const;
 
 export function SetupScreen(): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   const updateSettings = useUpdateSettings();
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex];
@@ -45,15 +47,15 @@ export function SetupScreen(): ReactElement {
       key={step}
       header={
         <View style={styles.header}>
-          <View style={styles.backButton}>
-            {!isFirstStep && (
+          {!isFirstStep && (
+            <View style={styles.backButton}>
               <IconButton
                 icon="arrow-left"
                 label={t("common.back")}
                 onPress={() => setStepIndex(stepIndex - 1)}
               />
-            )}
-          </View>
+            </View>
+          )}
           <LanguageSwitcher />
         </View>
       }
@@ -65,9 +67,9 @@ export function SetupScreen(): ReactElement {
         )
       }
     >
-      {isFirstStep && <SetupArtwork />}
+      {isFirstStep && !isShortWindow && <SetupArtwork />}
       <View style={styles.titles}>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={isShortWindow ? "subtitle" : "title"}>
           {title}
         </AppText>
         <AppText variant="secondary" color={colors.secondaryText}>
