@@ -24,6 +24,12 @@ export type TextVariant = keyof typeof textVariants;
 
 export const MAXIMUM_FONT_SCALE = 2;
 
+/** Titles start large, and a long word in one must still fit the narrowest screen. */
+export const MAXIMUM_TITLE_FONT_SCALE = 1.5;
+
+/** Above this text scale, text takes the whole width of a row, so that no word is broken. */
+export const MAXIMUM_ROW_LAYOUT_FONT_SCALE = 1.2;
+
 /** Android selects a bundled font by family name only, so each weight is its own family. */
 export const NUNITO_FAMILY_BY_WEIGHT = {
   600: "Nunito_600SemiBold",
