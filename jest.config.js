@@ -14,6 +14,7 @@ function createProject(platform, testMatch) {
     testMatch,
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: ["<rootDir>/jest.setup.js"],
+    transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [
       nodeModulesPattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES.join("|")}|`),
       ...otherPatterns,

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "re
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors } from "@/theme/colors";
-import { sizes, spacing } from "@/theme/layout";
+import { radii, sizes, spacing } from "@/theme/layout";
 
 interface ScreenProps extends PropsWithChildren {
   /** Pinned above the scrolling content. */
@@ -14,6 +14,8 @@ interface ScreenProps extends PropsWithChildren {
   footer?: ReactNode;
   /** A colour set's `base` for a full-colour screen, which also selects a light status bar. */
   backgroundColor?: string;
+  /** Full-width content on `color` that continues the status bar's area and scrolls away. */
+  banner?: { color: string; content: ReactNode };
   /** True inside the tab navigator, whose bar already clears the bottom inset. */
   hasTabBar?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
@@ -24,6 +26,7 @@ export function Screen({
   header,
   footer,
   backgroundColor,
+  banner,
   hasTabBar = false,
   contentStyle,
   children,
@@ -32,24 +35,23 @@ export function Screen({
   const isFocused = useIsFocused();
   const bottomPadding = { paddingBottom: Math.max(hasTabBar ? 0 : insets.bottom, spacing.md) };
   return (
-    <View
-      style={[
-        styles.screen,
-        { backgroundColor: backgroundColor ?? colors.background, paddingTop: insets.top },
-      ]}
-    >
-      {isFocused && <StatusBar style={backgroundColor ? "light" : "dark"} />}
+    <View style={[styles.screen, { backgroundColor: backgroundColor ?? colors.background }]}>
+      {isFocused && <StatusBar style={backgroundColor || banner ? "light" : "dark"} />}
+      <View style={{ height: insets.top, backgroundColor: banner?.color }} />
       {header && <View style={screenStyles.column}>{header}</View>}
       <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          screenStyles.column,
-          styles.content,
-          !footer && bottomPadding,
-          contentStyle,
-        ]}
+        bounces={!banner}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.scrollContent}
       >
-        {children}
+        {banner && (
+          <View style={[styles.banner, { backgroundColor: banner.color }]}>
+            <View style={screenStyles.column}>{banner.content}</View>
+          </View>
+        )}
+        <View style={[screenStyles.column, styles.content, !footer && bottomPadding, contentStyle]}>
+          {children}
+        </View>
       </ScrollView>
       {footer && <View style={[screenStyles.column, styles.footer, bottomPadding]}>{footer}</View>}
     </View>
@@ -67,6 +69,12 @@ export const screenStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  scrollContent: { flexGrow: 1 },
+  banner: {
+    marginBottom: spacing.lg,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+  },
   content: { flexGrow: 1, gap: spacing.md },
   footer: { paddingTop: spacing.sm, gap: spacing.sm },
 });

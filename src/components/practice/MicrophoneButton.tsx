@@ -1,0 +1,72 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Icon } from "@/components/ui/Icon";
+import { Touchable } from "@/components/ui/Touchable";
+import { colors } from "@/theme/colors";
+import { radii, shadows, spacing } from "@/theme/layout";
+
+import { MAXIMUM_CONTROL_FONT_SCALE } from "./RoundButton";
+import { useIsShortScreen } from "./useIsShortScreen";
+
+const DIAMETER = 104;
+const SHORT_SCREEN_DIAMETER = 72;
+
+interface MicrophoneButtonProps {
+  isCapturing: boolean;
+  color: string;
+  disabled: boolean;
+  onPress(): void;
+}
+
+/** The screen's one large control: it starts the capture, and then ends it. */
+export function MicrophoneButton({
+  isCapturing,
+  color,
+  disabled,
+  onPress,
+}: MicrophoneButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const diameter = useIsShortScreen() ? SHORT_SCREEN_DIAMETER : DIAMETER;
+  return (
+    <Touchable
+      aria-label={t(isCapturing ? "practice.done" : "practice.speakLabel")}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <View style={[styles.halo, isCapturing && styles.activeHalo]}>
+        <View style={[styles.disc, { width: diameter, height: diameter }]}>
+          <Icon
+            name={isCapturing ? "stop" : "microphone"}
+            color={isCapturing ? colors.recording : color}
+            size={diameter / 2}
+          />
+        </View>
+      </View>
+      <AppText
+        weight={800}
+        color={colors.inverseText}
+        align="center"
+        maxFontSizeMultiplier={MAXIMUM_CONTROL_FONT_SCALE}
+      >
+        {t(isCapturing ? "practice.done" : "practice.speak")}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: "center" },
+  halo: { padding: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.transparent },
+  activeHalo: { backgroundColor: colors.halo },
+  disc: {
+    borderRadius: radii.pill,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
+});

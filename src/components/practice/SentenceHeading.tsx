@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { SentenceText } from "@/components/charts/SentenceText";
+import { SectionLabel } from "@/components/ui/SectionLabel";
+import { getSentenceTopic, type Sentence } from "@/domain/content";
+import { colors } from "@/theme/colors";
+import { spacing } from "@/theme/layout";
+
+import { useIsShortScreen } from "./useIsShortScreen";
+
+const SHORT_SCREEN_FONT_SCALE = 0.83;
+
+function getFontSize(characterCount: number): number {
+  if (characterCount <= 19) return 34;
+  if (characterCount <= 36) return 30;
+  if (characterCount <= 48) return 26;
+  return 23;
+}
+
+interface SentenceHeadingProps {
+  sentence: Sentence;
+  /** On a short screen, the result takes the rule's space. */
+  hasResult: boolean;
+}
+
+export function SentenceHeading({ sentence, hasResult }: SentenceHeadingProps): ReactElement {
+  const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
+  const fontSize =
+    getFontSize(sentence.text.length) * (isShortScreen ? SHORT_SCREEN_FONT_SCALE : 1);
+  return (
+    <View style={[styles.heading, !isShortScreen && styles.spacious]}>
+      {!(isShortScreen && hasResult) && (
+        <SectionLabel color={colors.inverseText} align="center">
+          {t(`practice.rule.${getSentenceTopic(sentence)}`)}
+        </SectionLabel>
+      )}
+      <SentenceText
+        sentence={sentence}
+        fontSize={Math.round(fontSize)}
+        color={colors.inverseText}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs, paddingBottom: spacing.xxs },
+  spacious: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,112 @@
+import { useEffect, useEffectEvent, useMemo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Screen } from "@/components/ui/Screen";
+import { getSentenceTopic, type Sentence } from "@/domain/content";
+import { alignAttempt } from "@/domain/pitchLine";
+import type { LessonProgress, SentenceResult } from "@/domain/progress";
+import { isCaptureActive } from "@/hooks/attemptReducer";
+import { useAttempt } from "@/hooks/useAttempt";
+import { usePlayback } from "@/hooks/usePlayback";
+import { useSettings } from "@/hooks/useSettings";
+import { useRootNavigation } from "@/navigation/routes";
+import { topicColors } from "@/theme/colors";
+import { spacing } from "@/theme/layout";
+
+import { CaptureControls } from "./CaptureControls";
+import { ChartCard } from "./ChartCard";
+import { PracticeHeader } from "./PracticeHeader";
+import { PracticeStatus } from "./PracticeStatus";
+import { ResultControls } from "./ResultControls";
+import { SentenceHeading } from "./SentenceHeading";
+
+interface SentencePracticeProps {
+  sentence: Sentence;
+  sentenceIndex: number;
+  progress: LessonProgress;
+  /** Null until the setting has been read. */
+  isScreenReaderEnabled: boolean | null;
+  onResult(result: SentenceResult): void;
+  onNext(): void;
+}
+
+/** Listen, say it and see the result, for one sentence. Unmounting releases all of its audio. */
+export function SentencePractice({
+  sentence,
+  sentenceIndex,
+  progress,
+  isScreenReaderEnabled,
+  onResult,
+  onNext,
+}: SentencePracticeProps): ReactElement {
+  const navigation = useRootNavigation();
+  const { accent, slowDefault } = useSettings();
+  const playback = usePlayback();
+  const attempt = useAttempt({
+    sentence,
+    playback,
+    isScreenReaderEnabled: isScreenReaderEnabled === true,
+    onResult,
+  });
+  const { state } = attempt;
+  const isCapturing = isCaptureActive(state);
+  const scoredAttempt = state.status === "scored" ? state.attempt : undefined;
+  const alignedAttempt = useMemo(
+    () =>
+      scoredAttempt && alignAttempt(scoredAttempt.analysis, scoredAttempt.score.rhythm, sentence),
+    [scoredAttempt, sentence],
+  );
+  const topic = getSentenceTopic(sentence);
+
+  const playOpeningModel = useEffectEvent(() => {
+    if (state.status !== "ready" || !navigation.isFocused()) return;
+    playback.playModel(sentence, accent, slowDefault ? "slow" : "normal");
+  });
+  useEffect(() => {
+    if (isScreenReaderEnabled === false) playOpeningModel();
+  }, [isScreenReaderEnabled]);
+
+  // A grip on the phone's edge must not start the iOS back gesture and cancel the capture.
+  useEffect(
+    () => navigation.setOptions({ gestureEnabled: !isCapturing }),
+    [navigation, isCapturing],
+  );
+
+  const controlProps = { sentence, playback, attempt, onNext };
+  return (
+    <Screen
+      backgroundColor={topicColors[topic].base}
+      contentStyle={styles.content}
+      header={<PracticeHeader progress={progress} sentenceIndex={sentenceIndex} topic={topic} />}
+      footer={
+        state.status === "scored" ? (
+          <ResultControls
+            {...controlProps}
+            result={state.attempt.score.result}
+            canReplay={state.canReplay}
+          />
+        ) : (
+          <CaptureControls {...controlProps} hasResult={sentence.id in progress.bestResults} />
+        )
+      }
+    >
+      <SentenceHeading sentence={sentence} hasResult={scoredAttempt !== undefined} />
+      <ChartCard
+        sentence={sentence}
+        playback={playback}
+        state={state}
+        alignedAttempt={alignedAttempt}
+      />
+      <PracticeStatus
+        sentence={sentence}
+        state={state}
+        alignedAttempt={alignedAttempt}
+        hasPlaybackFailed={playback.hasFailed}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm },
+});
