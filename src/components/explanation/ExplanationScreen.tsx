@@ -13,6 +13,7 @@ import { useSettings } from "@/hooks/useSettings";
 import type { RootScreenProps } from "@/navigation/routes";
 import { colors, topicColors } from "@/theme/colors";
 import { spacing } from "@/theme/layout";
+import { MAXIMUM_TITLE_FONT_SCALE } from "@/theme/typography";
 
 const BADGE_SIZE = 60;
 
@@ -31,6 +32,7 @@ export function ExplanationScreen({ route }: RootScreenProps<"Explanation">): Re
         <AppText
           role="heading"
           variant="subtitle"
+          maxFontSizeMultiplier={MAXIMUM_TITLE_FONT_SCALE}
           style={[styles.title, { flexBasis: MINIMUM_TITLE_WIDTH * fontScale }]}
         >
           {t(`explanation.${topic}.title`)}

@@ -16,6 +16,7 @@ import { useLessonResults } from "@/hooks/useProgress";
 import { useOpenLesson } from "@/navigation/useOpenLesson";
 import { colors, topicColors } from "@/theme/colors";
 import { radii, sizes, spacing } from "@/theme/layout";
+import { MAXIMUM_TITLE_FONT_SCALE } from "@/theme/typography";
 
 interface TargetDescription {
   heading: string;
@@ -86,7 +87,11 @@ export function ContinueCard({ target }: { target: ContinueTarget }): ReactEleme
         <SectionLabel role="none" color={colors.inverseText}>
           {heading}
         </SectionLabel>
-        <AppText variant="subtitle" color={colors.inverseText}>
+        <AppText
+          variant="subtitle"
+          maxFontSizeMultiplier={MAXIMUM_TITLE_FONT_SCALE}
+          color={colors.inverseText}
+        >
           {topicName}
         </AppText>
       </View>
@@ -113,6 +118,6 @@ export function ContinueCard({ target }: { target: ContinueTarget }): ReactEleme
 const styles = StyleSheet.create({
   card: { padding: spacing.lg + spacing.xs, borderRadius: radii.card, gap: spacing.xs },
   titles: { gap: spacing.xxs },
-  actionRow: { flexDirection: "row", alignItems: "flex-end", gap: spacing.lg },
+  actionRow: { flexDirection: "row", alignItems: "center", gap: spacing.lg },
   progress: { flex: 1, gap: spacing.sm },
 });

@@ -21,6 +21,7 @@ import { useRootNavigation } from "@/navigation/routes";
 import { useOpenLesson } from "@/navigation/useOpenLesson";
 import { colors, topicColors } from "@/theme/colors";
 import { sizes, spacing } from "@/theme/layout";
+import { MAXIMUM_ROW_LAYOUT_FONT_SCALE } from "@/theme/typography";
 
 import { StarCount } from "./StarCount";
 
@@ -50,6 +51,7 @@ export function LessonRow({ lesson }: { lesson: Lesson }): ReactElement {
 
   const topic = getLessonTopic(lesson);
   const { title, subtitle } = describeLesson(lesson, t);
+  const hasRoomForBadge = fontScale <= MAXIMUM_ROW_LAYOUT_FONT_SCALE;
   const isLocked = !canOpenLesson(lesson, isPremium);
   const isInProgress = !isLocked && unfinishedLesson?.lesson.id === lesson.id;
   const bestScore =
@@ -70,7 +72,7 @@ export function LessonRow({ lesson }: { lesson: Lesson }): ReactElement {
         style={[styles.lesson, topic === "mixed" && styles.fullWidthLesson]}
         onPress={() => openLesson(lesson)}
       >
-        <TopicBadge topic={topic} />
+        {hasRoomForBadge && <TopicBadge topic={topic} />}
         <View style={styles.content}>
           <View style={[styles.titles, { flexBasis: MINIMUM_TITLE_WIDTH * fontScale }]}>
             <AppText weight={800}>{title}</AppText>

@@ -8,6 +8,7 @@ import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import type { RootScreenProps } from "@/navigation/routes";
 import { colors } from "@/theme/colors";
 
+import { LevelNamesPreview } from "./LevelNamesPreview";
 import { SettingOptions } from "./SettingOptions";
 
 export function SettingPickerScreen({
@@ -23,6 +24,7 @@ export function SettingPickerScreen({
     >
       <AppText color={colors.secondaryText}>{t(`settings.descriptions.${setting}`)}</AppText>
       <SettingOptions setting={setting} />
+      {setting === "gradeSystem" && <LevelNamesPreview />}
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useUpdateSettings } from "@/hooks/useSettings";
 import { colors } from "@/theme/colors";
 import { sizes, spacing } from "@/theme/layout";
+import { MAXIMUM_TITLE_FONT_SCALE } from "@/theme/typography";
 
 import { LanguageSwitcher } from "./LanguageSwitcher";
 import { SetupArtwork } from "./SetupArtwork";
@@ -69,7 +70,11 @@ export function SetupScreen(): ReactElement {
     >
       {isFirstStep && !isShortWindow && <SetupArtwork />}
       <View style={styles.titles}>
-        <AppText role="heading" variant={isShortWindow ? "subtitle" : "title"}>
+        <AppText
+          role="heading"
+          variant={isShortWindow ? "subtitle" : "title"}
+          maxFontSizeMultiplier={MAXIMUM_TITLE_FONT_SCALE}
+        >
           {title}
         </AppText>
         <AppText variant="secondary" color={colors.secondaryText}>

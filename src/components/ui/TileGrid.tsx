@@ -2,9 +2,7 @@ import { Children, type ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
 
 import { spacing } from "@/theme/layout";
-
-/** Above this text scale, half of a phone's width is narrower than a long word. */
-const MAXIMUM_TWO_COLUMN_FONT_SCALE = 1.2;
+import { MAXIMUM_ROW_LAYOUT_FONT_SCALE } from "@/theme/typography";
 
 interface TileGridProps extends ViewProps {
   gap?: number;
@@ -18,7 +16,7 @@ export function TileGrid({
   ...viewProps
 }: TileGridProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const cellStyle = fontScale > MAXIMUM_TWO_COLUMN_FONT_SCALE ? styles.fullCell : styles.halfCell;
+  const cellStyle = fontScale > MAXIMUM_ROW_LAYOUT_FONT_SCALE ? styles.fullCell : styles.halfCell;
   return (
     <View style={[styles.grid, { gap }, style]} {...viewProps}>
       {Children.map(children, (tile) => (
