@@ -1,0 +1,19 @@
+import { screen } from "@testing-library/react-native";
+
+import { press } from "@/__tests__/renderApp";
+
+export function readGateQuestion(): { text: string; product: number } {
+  const text: string = screen.getByLabelText(/^What is \d+ times \d+\?$/).props["aria-label"];
+  const [multiplicand, multiplier] = text.match(/\d+/g)!.map(Number);
+  return { text, product: multiplicand * multiplier };
+}
+
+export async function enterDigits(value: number): Promise<void> {
+  for (const digit of String(value)) await press(digit);
+}
+
+/** Submits `answer`, which is the correct one by default. */
+export async function answerGate(answer = readGateQuestion().product): Promise<void> {
+  await enterDigits(answer);
+  await press("Check answer");
+}
