@@ -10,9 +10,6 @@ import type { Microphone } from "./microphone";
 /** Capture continues this long after Done, so that the last syllable is kept. */
 export const FINISH_DELAY_MS = 300;
 
-/** A recorder that delivers no chunk for this long has failed. */
-export const STALL_TIMEOUT_MS = 4000;
-
 /** Time for Android to report the app as active again after its permission dialog. */
 const FOREGROUND_DELAY_MS = 400;
 
@@ -41,7 +38,6 @@ export class AttemptCapture {
   private hasEnded = false;
   private unpublishedSampleCount = 0;
   private appStateSubscription?: NativeEventSubscription;
-  private stallTimer?: ReturnType<typeof setTimeout>;
   private finishTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
@@ -71,7 +67,6 @@ export class AttemptCapture {
   cancel(): void {
     if (this.hasEnded) return;
     this.hasEnded = true;
-    clearTimeout(this.stallTimer);
     clearTimeout(this.finishTimer);
     this.appStateSubscription?.remove();
     void this.microphone.stopCapture();
@@ -82,7 +77,6 @@ export class AttemptCapture {
     this.appStateSubscription = AppState.addEventListener("change", (status) => {
       if (status === "background") this.fail("interrupted");
     });
-    this.restartStallTimer();
     this.listener.onOpening();
     await this.microphone.startCapture({
       onSamples: (samples) => this.pushSamples(samples),
@@ -98,13 +92,7 @@ export class AttemptCapture {
     this.unpublishedSampleCount += samples.length;
     if (this.unpublishedSampleCount < PUBLISH_INTERVAL_SAMPLE_COUNT) return;
     this.unpublishedSampleCount = 0;
-    this.restartStallTimer();
     this.liveCapture.publish(inputLevel, this.analyzer.getLiveContour());
-  }
-
-  private restartStallTimer(): void {
-    clearTimeout(this.stallTimer);
-    this.stallTimer = setTimeout(() => this.fail("microphoneFailed"), STALL_TIMEOUT_MS);
   }
 
   private complete(): void {

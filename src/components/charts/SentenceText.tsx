@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import type { Sentence } from "@/domain/content";
-import { splitTrailingPunctuation } from "@/domain/sentenceWords";
+import { getPhrases, splitTrailingPunctuation } from "@/domain/sentenceWords";
 import { LANGUAGE_TAGS } from "@/i18n/languages";
 import { colors } from "@/theme/colors";
 import { radii, spacing } from "@/theme/layout";
@@ -19,13 +19,20 @@ interface SentenceTextProps {
   sentence: Sentence;
   fontSize: number;
   color: string;
+  /** Fills each line. Otherwise lines break at the pauses where they can. */
+  isCompact?: boolean;
 }
 
 /**
  * The sentence with its focus word underlined, or with its pause marks in Rhythm. Each word is its
  * own view, because Android cannot colour a text underline.
  */
-export function SentenceText({ sentence, fontSize, color }: SentenceTextProps): ReactElement {
+export function SentenceText({
+  sentence,
+  fontSize,
+  color,
+  isCompact = false,
+}: SentenceTextProps): ReactElement {
   const renderText = (text: string): ReactElement => (
     <AppText
       variant="sentence"
@@ -37,6 +44,25 @@ export function SentenceText({ sentence, fontSize, color }: SentenceTextProps): 
       {text}
     </AppText>
   );
+  const renderWord = (sentenceWord: Sentence["words"][number]): ReactElement => {
+    const index = sentence.words.indexOf(sentenceWord);
+    const { word, punctuation } = splitTrailingPunctuation(sentenceWord.text);
+    const isUnderlined = sentence.section === "intonation" && index === sentence.focusWordIndex;
+    return (
+      <View key={index} style={styles.word}>
+        <View testID={isUnderlined ? "focus-word" : undefined}>
+          {isUnderlined && <View style={styles.underline} />}
+          {renderText(isUnderlined ? word : sentenceWord.text)}
+        </View>
+        {isUnderlined && punctuation !== "" && renderText(punctuation)}
+        {sentence.pauses.some((pause) => pause.afterWordIndex === index) && (
+          <View testID="pause-mark" style={styles.pauseMark} />
+        )}
+      </View>
+    );
+  };
+  const rowStyle = [styles.row, { columnGap: fontSize * WORD_GAP_RATIO }];
+
   return (
     <View
       accessible
@@ -44,30 +70,19 @@ export function SentenceText({ sentence, fontSize, color }: SentenceTextProps): 
       aria-label={sentence.text}
       accessibilityLanguage={LANGUAGE_TAGS.en}
       testID="sentence"
-      style={[styles.sentence, { columnGap: fontSize * WORD_GAP_RATIO }]}
+      style={rowStyle}
     >
-      {sentence.words.map(({ text }, index) => {
-        const { word, punctuation } = splitTrailingPunctuation(text);
-        const isUnderlined = sentence.section === "intonation" && index === sentence.focusWordIndex;
-        return (
-          <View key={index} style={styles.word}>
-            <View>
-              {isUnderlined && <View testID="focus-underline" style={styles.underline} />}
-              {renderText(isUnderlined ? word : text)}
-            </View>
-            {isUnderlined && punctuation !== "" && renderText(punctuation)}
-            {sentence.pauses.some((pause) => pause.afterWordIndex === index) && (
-              <View testID="pause-mark" style={styles.pauseMark} />
-            )}
-          </View>
-        );
-      })}
+      {(isCompact ? [sentence.words] : getPhrases(sentence)).map((phrase, phraseIndex) => (
+        <View key={phraseIndex} style={rowStyle}>
+          {phrase.map(renderWord)}
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  sentence: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+  row: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
   word: { flexDirection: "row" },
   underline: {
     position: "absolute",

@@ -1,6 +1,6 @@
 import type { TimeRange } from "@/analysis/types";
 import type { Sentence } from "@/domain/content";
-import { splitTrailingPunctuation } from "@/domain/sentenceWords";
+import { getPhrases, splitTrailingPunctuation, splitWordsAt } from "@/domain/sentenceWords";
 
 import { createTimeScale } from "./chartScale";
 import { estimateTextWidth } from "./textWidth";
@@ -9,9 +9,6 @@ const WORD_FONT_SIZES = [16, 15, 14, 13, 12];
 const PHRASE_FONT_SIZE = 12;
 const MINIMUM_WORD_GAP = 4;
 const MINIMUM_PHRASE_GAP = 10;
-
-/** A long Intonation sentence has no pauses, so its words before the focus form this many phrases. */
-const LEADING_PHRASE_COUNT = 2;
 
 type Word = Sentence["words"][number];
 type TimeScale = (modelMs: number) => number;
@@ -81,14 +78,11 @@ function layOutWords(
   return isAligned ? { fontSize, labels } : null;
 }
 
-function splitIntoPhrases({ words, pauses, focusWordIndex }: Sentence): Word[][] {
-  const laterStartIndexes =
-    pauses.length > 0
-      ? pauses.map((pause) => pause.afterWordIndex + 1)
-      : [Math.ceil(focusWordIndex / LEADING_PHRASE_COUNT), focusWordIndex];
-  return [0, ...laterStartIndexes]
-    .map((startIndex, index) => words.slice(startIndex, laterStartIndexes[index]))
-    .filter((phrase) => phrase.length > 0);
+/** An Intonation sentence has no pauses, so it is divided at its focus word and halfway to it. */
+function splitIntoPhrases(sentence: Sentence): Word[][] {
+  const { section, words, focusWordIndex } = sentence;
+  if (section === "rhythm") return getPhrases(sentence);
+  return splitWordsAt(words, [Math.ceil(focusWordIndex / 2), focusWordIndex]);
 }
 
 function formatPhrase(phrase: Word[], wordCount: number): string {

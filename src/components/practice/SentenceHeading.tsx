@@ -40,6 +40,7 @@ export function SentenceHeading({ sentence, hasResult }: SentenceHeadingProps): 
       <SentenceText
         sentence={sentence}
         fontSize={Math.round(fontSize)}
+        isCompact={isShortScreen}
         color={colors.inverseText}
       />
     </View>

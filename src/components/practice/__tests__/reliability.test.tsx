@@ -1,0 +1,92 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import fc from "fast-check";
+
+import { advanceTime, changeAppState, countAppStateListeners, press } from "@/__tests__/renderApp";
+
+import { emitSamples, openIntonationLesson, readStoredAttempts } from "./practiceDriver";
+import { synthesizeNamedVoice } from "../../../../dev/voices";
+
+const SPEECH = synthesizeNamedVoice("rising", [500]);
+const STEP_COUNT = 120;
+
+/** Taps the button if it is on the screen, without waiting for its effects. */
+function tapIfShown(name) {
+  const [button] = screen.queryAllByRole("button", { name });
+  if (button) fireEvent.press(button);
+}
+
+const BUTTON_NAMES = [
+  /^(Say it|Retry)/,
+  /^(Say it|Retry)/,
+  /^(Say it|Retry)/,
+  "Done",
+  "Play model",
+  "Slow",
+  "You",
+  /^(Next|Skip)$/,
+  "How it works",
+  /^(Back|Close lesson)$/,
+  /Lesson \d\. /,
+];
+const EVENTS = ["speech", "speech", "speech", "interruption", "backgrounding", "soundEnd"];
+const stepArbitrary = fc.record({
+  action: fc.constantFrom(...BUTTON_NAMES, ...EVENTS),
+  delayMs: fc.constantFrom(0, 100, 400),
+});
+
+it.each([1, 2, 3])(
+  "keeps the audio and the attempts consistent in random sequence %i",
+  async (seed) => {
+    const { microphone, playback, keyValueStore } = await openIntonationLesson();
+    let spokenCount = 0;
+
+    for (const { action, delayMs } of fc.sample(stepArbitrary, {
+      seed,
+      numRuns: STEP_COUNT,
+      unbiased: true,
+    })) {
+      if (action === "speech") {
+        if (microphone.isCapturing()) spokenCount += 1;
+        await emitSamples(microphone, SPEECH);
+      } else if (action === "interruption") {
+        await act(async () => microphone.emitInterruption());
+      } else if (action === "soundEnd") {
+        act(() => playback.emitEnd());
+      } else if (action === "backgrounding") {
+        await changeAppState("background");
+        expect([microphone.isCapturing(), playback.getCurrentSound()]).toEqual([false, null]);
+        await changeAppState("active");
+      } else {
+        tapIfShown(action);
+      }
+      await advanceTime(delayMs);
+
+      expect(microphone.isCapturing()).toBe(screen.queryByText("Listening…") !== null);
+      expect(microphone.isCapturing() && playback.getCurrentSound() !== null).toBe(false);
+    }
+
+    expect(spokenCount).toBeGreaterThan(0);
+    expect(await readStoredAttempts(keyValueStore)).toHaveLength(spokenCount);
+  },
+);
+
+it("accumulates no listener or timer over 200 attempts", async () => {
+  const { microphone, keyValueStore } = await openIntonationLesson();
+  async function makeAttempts(attemptCount) {
+    for (let index = 0; index < attemptCount; index += 1) {
+      fireEvent.press(screen.getByLabelText(/^(Say it|Retry)/));
+      await advanceTime();
+      await emitSamples(microphone, SPEECH);
+      await advanceTime(400);
+    }
+    await press("You");
+    await advanceTime(5000);
+    return { listenerCount: countAppStateListeners(), timerCount: jest.getTimerCount() };
+  }
+
+  const countsAfterFirstAttempt = await makeAttempts(1);
+  const countsAfterLastAttempt = await makeAttempts(199);
+
+  expect(await readStoredAttempts(keyValueStore)).toHaveLength(200);
+  expect(countsAfterLastAttempt).toEqual(countsAfterFirstAttempt);
+}, 240_000);
