@@ -4,10 +4,11 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
+import { listRowStyles } from "@/components/ui/ListRow";
 import { Touchable } from "@/components/ui/Touchable";
 import type { Language } from "@/domain/settings";
 import { colors, primaryColors } from "@/theme/colors";
-import { sizes, spacing } from "@/theme/layout";
+import { spacing } from "@/theme/layout";
 
 interface SettingRowProps {
   icon: IconName;
@@ -29,7 +30,7 @@ export function SettingRow({
   return (
     <Touchable
       aria-label={value === undefined ? name : t("settings.rowLabel", { name, value })}
-      style={styles.row}
+      style={listRowStyles.row}
       onPress={onPress}
     >
       <Icon name={icon} color={primaryColors.base} />
@@ -49,14 +50,6 @@ export function SettingRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: sizes.buttonHeight,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-  },
   content: {
     flex: 1,
     flexDirection: "row",

@@ -29,7 +29,7 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
+      <View style={listRowStyles.text}>
         <AppText weight={800} language={titleLanguage}>
           {title}
         </AppText>
@@ -44,19 +44,19 @@ export function ListRow({
   );
   if (!touchableProps.onPress) {
     return (
-      <View accessible aria-label={touchableProps["aria-label"]} style={[styles.row, style]}>
+      <View accessible aria-label={touchableProps["aria-label"]} style={[listRowStyles.row, style]}>
         {content}
       </View>
     );
   }
   return (
-    <Touchable style={[styles.row, style]} {...touchableProps}>
+    <Touchable style={[listRowStyles.row, style]} {...touchableProps}>
       {content}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+export const listRowStyles = StyleSheet.create({
   row: {
     minHeight: sizes.buttonHeight,
     paddingHorizontal: spacing.lg,
