@@ -3,24 +3,23 @@ import "intl-pluralrules";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 
-import { LANGUAGE_TAGS } from "./languages";
-import account from "./locales/en/account.json";
-import common from "./locales/en/common.json";
-import learn from "./locales/en/learn.json";
-import practice from "./locales/en/practice.json";
+import { LANGUAGES } from "@/domain/settings";
 
-const en = { ...common, ...practice, ...learn, ...account };
+import { LANGUAGE_TAGS } from "./languages";
+import { TRANSLATIONS } from "./translations";
 
 declare module "i18next" {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof TRANSLATIONS.en };
   }
 }
 
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { [LANGUAGE_TAGS.en]: { translation: en } },
+  resources: Object.fromEntries(
+    LANGUAGES.map((language) => [LANGUAGE_TAGS[language], { translation: TRANSLATIONS[language] }]),
+  ),
   lng: LANGUAGE_TAGS.en,
   fallbackLng: LANGUAGE_TAGS.en,
   initAsync: false,
