@@ -1,8 +1,5 @@
 import { SAMPLE_RATE_HZ } from "./constants";
 
-/** Quality factor of a second-order Butterworth filter. */
-export const BUTTERWORTH_QUALITY = Math.SQRT1_2;
-
 /** A streaming second-order filter in transposed direct form II, designed by bilinear transform. */
 export class BiquadFilter {
   private readonly b0: number;
@@ -23,19 +20,18 @@ export class BiquadFilter {
     this.a2 = (1 - alpha) / a0;
   }
 
-  /** Filters `input` into `output`, which may be the same array. */
-  filterBlock(input: Float32Array, output: Float32Array): void {
+  filterInPlace(samples: Float32Array): void {
     // Hermes keeps locals in registers, but looks up a property on every access.
     const { b0, b1, a1, a2 } = this;
     let { state1, state2 } = this;
-    const sampleCount = input.length;
+    const sampleCount = samples.length;
     for (let index = 0; index < sampleCount; index++) {
-      const sample = input[index];
+      const sample = samples[index];
       const scaledSample = b0 * sample;
       const filteredSample = scaledSample + state1;
       state1 = b1 * sample - a1 * filteredSample + state2;
       state2 = scaledSample - a2 * filteredSample;
-      output[index] = filteredSample;
+      samples[index] = filteredSample;
     }
     this.state1 = state1;
     this.state2 = state2;

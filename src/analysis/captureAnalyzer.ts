@@ -1,63 +1,67 @@
-import {
-  FRAME_HOP_MS,
-  HOP_SAMPLE_COUNT,
-  MAX_CAPTURE_DURATION_MS,
-  NO_SPEECH_TIMEOUT_MS,
-  SAMPLE_RATE_HZ,
-  SILENCE_TIMEOUT_MS,
-} from "./constants";
-import type { Frame } from "./frame";
-import { FrameExtractor } from "./frameExtractor";
-import { createPitchContour } from "./pitchContour";
-import { trackPitch } from "./pitchTracker";
+import { MAX_CAPTURE_DURATION_MS, SAMPLE_RATE_HZ } from "./constants";
+import { findTimeout } from "./endpoint";
+import { LiveTracker } from "./liveTracker";
+import { Recording } from "./recording";
 import { clamp } from "./statistics";
 import type { CaptureProgress, PitchContour, StopReason, UtteranceAnalysis } from "./types";
-import { analyzeFrames } from "./utteranceAnalysis";
 
+/** The level meter is empty at the first level and full at the second, over the last 60 ms. */
+const METER_MIN_DB = -60;
+const METER_MAX_DB = -15;
+const METER_FRAME_COUNT = 3;
+
+/** Analyzes one capture while it arrives. The size of the chunks does not affect any result. */
 export class CaptureAnalyzer {
-  private readonly samples: Float32Array;
-  private readonly frameExtractor = new FrameExtractor();
-  private readonly frames: Frame[] = [];
-  private sampleCount = 0;
+  private readonly recording = new Recording((MAX_CAPTURE_DURATION_MS * SAMPLE_RATE_HZ) / 1000);
+  private readonly liveTracker = new LiveTracker();
+  private stopReason: StopReason | null = null;
 
-  constructor(capacity = (MAX_CAPTURE_DURATION_MS * SAMPLE_RATE_HZ) / 1000) {
-    this.samples = new Float32Array(capacity);
-  }
-
+  /** Copies in mono samples at `SAMPLE_RATE_HZ`. Samples after the automatic stop are discarded. */
   pushSamples(samples: Float32Array): CaptureProgress {
-    for (const sample of samples.subarray(0, this.samples.length - this.sampleCount)) {
-      this.samples[this.sampleCount++] = clamp(sample || 0, -1, 1);
-      if (this.sampleCount % HOP_SAMPLE_COUNT !== 0) continue;
-      const frame = this.frameExtractor.pushHop(this.getSamples().subarray(-HOP_SAMPLE_COUNT));
-      if (frame) this.frames.push(frame);
+    if (!this.stopReason) {
+      this.recording.appendSamples(samples, () => {
+        this.stopReason = this.followLatestFrame();
+        return this.stopReason !== null;
+      });
     }
-    const levelDb = this.frames[this.frames.length - 1]?.voiceBandDb ?? -60;
-    return { inputLevel: clamp((levelDb + 60) / 50, 0, 1), stopReason: this.getStopReason() };
+    return { inputLevel: this.measureInputLevel(), stopReason: this.stopReason };
   }
 
+  /** Returns the voice so far, from its first voiced frame and against its running median. */
   getLiveContour(): PitchContour {
-    return createPitchContour(trackPitch(this.frames), FRAME_HOP_MS);
+    return this.liveTracker.getContour();
   }
 
   getAnalysis(): UtteranceAnalysis {
-    return analyzeFrames(this.frames);
+    return this.recording.analyzeUtterance(this.stopReason === "durationLimit");
   }
 
+  /** Returns a view of the capture's one sample buffer, not a copy. */
   getSamples(): Float32Array {
-    return this.samples.subarray(0, this.sampleCount);
+    return this.recording.getSamples();
   }
 
-  private getStopReason(): StopReason | null {
-    if (this.sampleCount === this.samples.length) return "durationLimit";
-    const elapsedMs = this.frames.length * FRAME_HOP_MS;
-    const { speechSpan } = this.getAnalysis();
-    if (!speechSpan) return elapsedMs >= NO_SPEECH_TIMEOUT_MS ? "noSpeechTimeout" : null;
-    return elapsedMs - speechSpan.endMs >= SILENCE_TIMEOUT_MS ? "silenceTimeout" : null;
+  private followLatestFrame(): StopReason | null {
+    const { frames, levels } = this.recording;
+    this.liveTracker.updateTrack(frames, levels);
+    if (this.recording.isFull()) return "durationLimit";
+    return findTimeout(frames, levels, this.liveTracker.getVoicedRange());
+  }
+
+  private measureInputLevel(): number {
+    const levelsDb = this.recording.frames
+      .slice(-METER_FRAME_COUNT)
+      .map((frame) => Math.max(frame.voiceBandDb, frame.fricativeBandDb));
+    return clamp((Math.max(...levelsDb) - METER_MIN_DB) / (METER_MAX_DB - METER_MIN_DB), 0, 1);
   }
 }
 
+/**
+ * Analyzes a whole recording at `SAMPLE_RATE_HZ` as a capture would, but without the timeouts and
+ * the duration limit, so that the result always describes the last speech in `samples`.
+ */
 export function analyzeSamples(samples: Float32Array): UtteranceAnalysis {
-  const analyzer = new CaptureAnalyzer(samples.length);
-  analyzer.pushSamples(samples);
-  return analyzer.getAnalysis();
+  const recording = new Recording(samples.length);
+  recording.appendSamples(samples);
+  return recording.analyzeUtterance(false);
 }

@@ -6,6 +6,14 @@ import type { DetectedEnding, EndingDirection, PitchContour } from "./types";
 const SLOPE_THRESHOLD_SEMITONES_PER_SECOND = 2;
 const MIN_FIT_FRAME_COUNT = 5;
 const MIN_TURN_SEMITONES = 3;
+
+/** A 100 ms glide can span only 4 frames. Unlike a tracking error, it moves in every one. */
+const MIN_GLIDE_FRAME_COUNT = 4;
+const MIN_GLIDE_STEP_SEMITONES = 0.7;
+
+/** An upturn that ends this far below the median is the unsteady tail of a fall. */
+const LOW_TAIL_SEMITONES = -4;
+
 const MONOTONE_MAX_CHANGE_SEMITONES = 1.5;
 
 export interface Ending {
@@ -44,20 +52,29 @@ function selectEndingWindow({ semitones, hopMs }: PitchContour): PitchPoint[] {
     );
 }
 
+/** Whether `values`, which run from an extreme to the end of the speech, are a deliberate movement. */
+function isLargeMovement(values: number[]): boolean {
+  const change = values[values.length - 1] - values[0];
+  if (Math.abs(change) < MIN_TURN_SEMITONES) return false;
+  if (change > 0 && values[values.length - 1] < LOW_TAIL_SEMITONES) return false;
+  const isGlide = values
+    .slice(1)
+    .every(
+      (value, index) => (value - values[index]) * Math.sign(change) > MIN_GLIDE_STEP_SEMITONES,
+    );
+  return values.length >= (isGlide ? MIN_GLIDE_FRAME_COUNT : MIN_FIT_FRAME_COUNT);
+}
+
 /** Returns the points from the last turn that starts a large movement, or all without such a turn. */
 function selectFinalMovement(points: PitchPoint[]): PitchPoint[] {
   const values = points.map((point) => point.semitones);
-  const finalValue = values[values.length - 1];
   const turnIndexes = [Math.min(...values), Math.max(...values)]
     .map((extreme) => values.lastIndexOf(extreme))
-    .filter(
-      (index) =>
-        values.length - index >= MIN_FIT_FRAME_COUNT &&
-        Math.abs(finalValue - values[index]) >= MIN_TURN_SEMITONES,
-    );
+    .filter((index) => isLargeMovement(values.slice(index)));
   return points.slice(Math.max(0, ...turnIndexes));
 }
 
+/** Classifies the line fitted to the final 400 ms of `contour`. */
 export function measureEnding(contour: PitchContour, livelinessSemitones: number): Ending {
   const windowPoints = selectEndingWindow(contour);
   if (windowPoints.length < MIN_FIT_FRAME_COUNT) return UNMEASURED_ENDING;

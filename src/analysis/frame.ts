@@ -1,4 +1,11 @@
-import { FRAME_DURATION_MS, FRAME_HOP_MS } from "./constants";
+import {
+  FRAME_DURATION_MS,
+  FRAME_HOP_MS,
+  MAX_PITCH_HZ,
+  MIN_PITCH_HZ,
+  VOICING_THRESHOLD,
+} from "./constants";
+import type { TimeRange } from "./types";
 
 /** One dip of YIN's normalized difference function. */
 export interface PitchCandidate {
@@ -9,7 +16,7 @@ export interface PitchCandidate {
 
 /** Levels in dB relative to full scale. */
 export interface BandLevels {
-  /** 70–1000 Hz, where voicing has its energy. */
+  /** 100–1000 Hz, where voicing has its energy. */
   voiceBandDb: number;
   /** Above 3 kHz, where fricatives have theirs. */
   fricativeBandDb: number;
@@ -47,4 +54,25 @@ export function findRuns(flags: readonly boolean[]): FrameRange[] {
     else runs.push({ startIndex: index, endIndex: index + 1 });
   }
   return runs;
+}
+
+export function getVoiceLevelsDb(frames: readonly Frame[], range: FrameRange): number[] {
+  return frames.slice(range.startIndex, range.endIndex).map((frame) => frame.voiceBandDb);
+}
+
+export function findPeakDb(frames: readonly Frame[], range: FrameRange): number {
+  return Math.max(...getVoiceLevelsDb(frames, range));
+}
+
+/** Returns the time from the centre of the first frame of `range` to the centre of its last. */
+export function convertToTimeRange(range: FrameRange): TimeRange {
+  return {
+    startMs: getFrameCenterMs(range.startIndex),
+    endMs: getFrameCenterMs(range.endIndex - 1),
+  };
+}
+
+/** Whether YIN's own rule accepts `candidate`, without support from neighbouring frames. */
+export function isClearlyVoiced({ aperiodicity, f0Hz }: PitchCandidate): boolean {
+  return aperiodicity < VOICING_THRESHOLD && f0Hz >= MIN_PITCH_HZ && f0Hz <= MAX_PITCH_HZ;
 }

@@ -1,50 +1,74 @@
-import { FRAME_HOP_MS, LIVELY_THRESHOLD_SEMITONES, MIN_PAUSE_MS } from "./constants";
-import { measureEnding } from "./ending";
-import { findRuns, getFrameCenterMs, SILENCE_DB, type Frame } from "./frame";
+import { FRAME_HOP_MS, LIVELY_THRESHOLD_SEMITONES } from "./constants";
+import { measureEnding, UNMEASURED_ENDING, type Ending } from "./ending";
+import { convertToTimeRange, findRuns, type Frame, type FrameRange } from "./frame";
+import { findPauses } from "./pauses";
 import { createPitchContour, isVoiced } from "./pitchContour";
 import { trackPitch } from "./pitchTracker";
+import type { ReferenceLevels } from "./referenceLevels";
+import { findSpeechBoundary } from "./speechExtent";
 import { computeStandardDeviation } from "./statistics";
 import type { UtteranceAnalysis } from "./types";
+import { findUntrackedSyllable } from "./untrackedSyllable";
 
-export function analyzeFrames(frames: readonly Frame[]): UtteranceAnalysis {
-  const f0Hz = trackPitch(frames);
+/** Speech that was voiced within 300 ms of a cut-off may have been in a consonant. */
+const MIN_FINISHED_FRAME_COUNT = 15;
+
+/** Whether `ending` describes the end of the speech, given the frames after the last voiced one. */
+function isEndingHeard(
+  ending: Ending,
+  trailingFrames: Frame[],
+  levels: ReferenceLevels,
+  isCutOff: boolean,
+): boolean {
+  if (isCutOff && trailingFrames.length < MIN_FINISHED_FRAME_COUNT) return false;
+  const untrackedSyllable = findUntrackedSyllable(trailingFrames, levels);
+  // Creak is the usual continuation of a fall, but it contradicts a rise.
+  if (untrackedSyllable === "attached") return ending.detectedEnding === "falling";
+  return untrackedSyllable === null;
+}
+
+function includeConsonants(
+  frames: readonly Frame[],
+  levels: ReferenceLevels,
+  voicedRange: FrameRange,
+): FrameRange {
+  return {
+    startIndex: findSpeechBoundary(frames, levels, voicedRange.startIndex, -1),
+    endIndex: findSpeechBoundary(frames, levels, voicedRange.endIndex - 1, 1) + 1,
+  };
+}
+
+/** Analyzes a whole capture. `isCutOff` says that the duration limit ended it. */
+export function analyzeFrames(
+  frames: readonly Frame[],
+  levels: ReferenceLevels,
+  isCutOff: boolean,
+): Omit<UtteranceAnalysis, "hasSignal"> {
+  const f0Hz = trackPitch(frames, levels);
   const contour = createPitchContour(f0Hz, FRAME_HOP_MS);
   const livelinessSemitones = computeStandardDeviation(contour.semitones.filter(isVoiced));
-  const voicedFlags = f0Hz.map(isVoiced);
-  const voicedSpan = voicedFlags.includes(true)
-    ? {
-        startMs: getFrameCenterMs(voicedFlags.indexOf(true)),
-        endMs: getFrameCenterMs(voicedFlags.lastIndexOf(true)),
-      }
-    : null;
-  const peakDb = frames.reduce((peak, frame) => Math.max(peak, frame.voiceBandDb), SILENCE_DB);
-  const pauses = findRuns(
-    frames.map(
-      (frame, index) =>
-        !voicedFlags[index] &&
-        Math.max(frame.voiceBandDb, frame.fricativeBandDb + 10) < peakDb - 30,
-    ),
-  )
-    .map((run) => ({
-      startMs: getFrameCenterMs(run.startIndex - 1),
-      endMs: getFrameCenterMs(run.endIndex),
-    }))
-    .filter(
-      (gap) =>
-        voicedSpan &&
-        gap.startMs >= voicedSpan.startMs &&
-        gap.endMs <= voicedSpan.endMs &&
-        gap.endMs - gap.startMs >= MIN_PAUSE_MS,
-    );
-  return {
-    hasSignal: peakDb > SILENCE_DB,
+  const pitch = {
     f0Hz,
-    speechSpan: voicedSpan,
-    voicedSpan,
     contour,
-    pauses,
-    ...measureEnding(contour, livelinessSemitones),
     livelinessSemitones,
     lively: livelinessSemitones >= LIVELY_THRESHOLD_SEMITONES,
+  };
+
+  const voicedRuns = findRuns(f0Hz.map(isVoiced));
+  if (voicedRuns.length === 0)
+    return { ...pitch, ...UNMEASURED_ENDING, speechSpan: null, voicedSpan: null, pauses: [] };
+
+  const voicedRange = {
+    startIndex: voicedRuns[0].startIndex,
+    endIndex: voicedRuns[voicedRuns.length - 1].endIndex,
+  };
+  const ending = measureEnding(contour, livelinessSemitones);
+  const trailingFrames = frames.slice(voicedRange.endIndex);
+  return {
+    ...pitch,
+    ...(isEndingHeard(ending, trailingFrames, levels, isCutOff) ? ending : UNMEASURED_ENDING),
+    speechSpan: convertToTimeRange(includeConsonants(frames, levels, voicedRange)),
+    voicedSpan: convertToTimeRange(voicedRange),
+    pauses: findPauses(frames, levels, voicedRuns),
   };
 }

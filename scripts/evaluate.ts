@@ -1,0 +1,48 @@
+import { parseArgs } from "node:util";
+
+import { readCorpus } from "./evaluation/corpus";
+import {
+  analyzeClip,
+  BREAKDOWN_MEASURES,
+  TARGET_MEASURES,
+  type AnalyzedClip,
+} from "./evaluation/corpusMeasures";
+import { formatTally, printFailures, reportTargets, sumTallies } from "./evaluation/measure";
+
+const USAGE = "Usage: npm run evaluate -- [--failures] CORPUS_DIRECTORY";
+
+function printBreakdown(clips: AnalyzedClip[], field: "group" | "condition" | "speakerType"): void {
+  const speechClips = clips.filter((clip) => clip.expectedEnding !== "none");
+  const rows = [...new Set(speechClips.map((clip) => clip[field]))].map((value) => {
+    const matchingClips = speechClips.filter((clip) => clip[field] === value);
+    const cells = BREAKDOWN_MEASURES.map((measure) => [
+      measure.name,
+      formatTally(sumTallies(measure, matchingClips)),
+    ]);
+    return [value, Object.fromEntries(cells)];
+  });
+  console.log(`By ${field}`);
+  console.table(Object.fromEntries(rows));
+}
+
+async function evaluateCorpus(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    options: { failures: { type: "boolean" } },
+    allowPositionals: true,
+  });
+  if (positionals.length !== 1) throw new Error(USAGE);
+
+  const clips: AnalyzedClip[] = [];
+  for await (const clip of readCorpus(positionals[0])) clips.push(analyzeClip(clip));
+
+  printBreakdown(clips, "group");
+  printBreakdown(clips, "condition");
+  printBreakdown(clips, "speakerType");
+  if (values.failures) printFailures(TARGET_MEASURES, clips);
+  if (!reportTargets(TARGET_MEASURES, clips)) process.exitCode = 1;
+}
+
+evaluateCorpus().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

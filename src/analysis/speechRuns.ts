@@ -1,0 +1,82 @@
+/** Tells the learner's voice from other periodic sound: taps, echoes and distant voices. */
+import { countFrames, findPeakDb, getVoiceLevelsDb, type Frame, type FrameRange } from "./frame";
+
+const MIN_RUN_FRAME_COUNT = 3;
+
+/** A short or unclear run this far below the peak is an echo or noise. */
+const FAINT_RUN_DB = 19;
+const SHORT_RUN_FRAME_COUNT = 5;
+
+/** An impulse loses at least this much in each frame after its attack. */
+const IMPULSE_DECAY_DB = 3;
+const IMPULSE_ATTACK_FRAME_COUNT = 2;
+const IMPULSE_DECAY_FRAME_COUNT = 5;
+
+/** A vowel holds its level for 80 ms, or lasts 140 ms. Any other run must be within 160 ms of one. */
+const VOWEL_LEVEL_RANGE_DB = 8;
+const VOWEL_STEADY_FRAME_COUNT = 4;
+const VOWEL_FRAME_COUNT = 7;
+const MAX_SYLLABLE_GAP_FRAME_COUNT = 8;
+
+/** A gap of more than 300 ms separates two phrases. */
+export const MAX_PHRASE_GAP_FRAME_COUNT = 15;
+
+/** A phrase that never comes this close to the peak is someone else's voice. */
+export const DISTANT_PHRASE_DB = 13;
+
+export interface VoicedRun extends FrameRange {
+  /** Whether any of its frames passes YIN's threshold within the pitch range. */
+  hasClearFrame: boolean;
+}
+
+function groupRuns(runs: VoicedRun[], maxGapFrameCount: number): VoicedRun[][] {
+  const groups: VoicedRun[][] = [];
+  runs.forEach((run, index) => {
+    if (index === 0 || run.startIndex - runs[index - 1].endIndex > maxGapFrameCount)
+      groups.push([]);
+    groups[groups.length - 1].push(run);
+  });
+  return groups;
+}
+
+/** Whether the sound in `range` only dies away, like a tap or a knock. */
+export function isImpulse(frames: readonly Frame[], range: FrameRange): boolean {
+  const levelsDb = getVoiceLevelsDb(frames, range);
+  const decayDb = levelsDb
+    .slice(IMPULSE_ATTACK_FRAME_COUNT, IMPULSE_ATTACK_FRAME_COUNT + IMPULSE_DECAY_FRAME_COUNT)
+    .map((levelDb, index) => levelsDb[IMPULSE_ATTACK_FRAME_COUNT + index - 1] - levelDb);
+  return decayDb.length > 1 && decayDb.every((lossDb) => lossDb > IMPULSE_DECAY_DB);
+}
+
+function isFaint(frames: readonly Frame[], run: VoicedRun, peakDb: number): boolean {
+  const isDoubtful = !run.hasClearFrame || countFrames(run) < SHORT_RUN_FRAME_COUNT;
+  return isDoubtful && findPeakDb(frames, run) < peakDb - FAINT_RUN_DB;
+}
+
+function isVowel(frames: readonly Frame[], run: FrameRange): boolean {
+  if (countFrames(run) >= VOWEL_FRAME_COUNT) return true;
+  const thresholdDb = findPeakDb(frames, run) - VOWEL_LEVEL_RANGE_DB;
+  const steadyLevelsDb = getVoiceLevelsDb(frames, run).filter((levelDb) => levelDb > thresholdDb);
+  return steadyLevelsDb.length >= VOWEL_STEADY_FRAME_COUNT;
+}
+
+/** Returns those of `runs` that are the speech whose peak level is `peakDb`. */
+export function selectSpeechRuns(
+  frames: readonly Frame[],
+  runs: VoicedRun[],
+  peakDb: number,
+): VoicedRun[] {
+  const plausibleRuns = runs.filter(
+    (run) =>
+      countFrames(run) >= MIN_RUN_FRAME_COUNT &&
+      !isImpulse(frames, run) &&
+      !isFaint(frames, run, peakDb),
+  );
+  const syllableRuns = groupRuns(plausibleRuns, MAX_SYLLABLE_GAP_FRAME_COUNT)
+    .filter((neighbours) => neighbours.some((run) => isVowel(frames, run)))
+    .flat();
+  return groupRuns(syllableRuns, MAX_PHRASE_GAP_FRAME_COUNT)
+    .filter((phrase) => phrase.some((run) => run.hasClearFrame))
+    .filter((phrase) => phrase.some((run) => findPeakDb(frames, run) > peakDb - DISTANT_PHRASE_DB))
+    .flat();
+}
