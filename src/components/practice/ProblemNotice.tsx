@@ -1,12 +1,14 @@
 import { openSettings } from "expo-linking";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import type { IconName } from "@/components/ui/Icon";
 import { IconDisc } from "@/components/ui/IconDisc";
 import type { CaptureProblem } from "@/services/attemptCapture";
 import { colors } from "@/theme/colors";
+import { spacing } from "@/theme/layout";
 
 import { StatusCard } from "./StatusCard";
 
@@ -39,6 +41,7 @@ export function ProblemNotice({ problem }: { problem: Problem }): ReactElement {
         <Button
           isCompact
           variant="dark"
+          style={styles.action}
           icon="cog"
           label={t("practice.openSettings")}
           onPress={() => void openSettings()}
@@ -47,3 +50,7 @@ export function ProblemNotice({ problem }: { problem: Problem }): ReactElement {
     </StatusCard>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { marginVertical: spacing.xs },
+});

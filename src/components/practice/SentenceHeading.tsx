@@ -48,6 +48,6 @@ export function SentenceHeading({ sentence, hasResult }: SentenceHeadingProps): 
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: spacing.xs, paddingBottom: spacing.xxs },
+  heading: { gap: spacing.xs, paddingBottom: spacing.xs },
   spacious: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
 });

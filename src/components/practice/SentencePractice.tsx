@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useMemo, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from "react";
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from "react-native";
 
 import { Screen } from "@/components/ui/Screen";
 import { getSentenceTopic, type Sentence } from "@/domain/content";
@@ -72,10 +72,18 @@ export function SentencePractice({
     [navigation, isCapturing],
   );
 
+  // Where the content scrolls, an outcome is brought into view, and otherwise the sentence.
+  const scrollViewRef = useRef<ScrollView>(null);
+  function scrollForStatus({ nativeEvent }: LayoutChangeEvent): void {
+    const hasOutcome = state.status === "scored" || state.status === "failed";
+    scrollViewRef.current?.scrollTo({ y: hasOutcome ? nativeEvent.layout.y : 0, animated: false });
+  }
+
   const controlProps = { sentence, playback, attempt, onNext };
   return (
     <Screen
       backgroundColor={topicColors[topic].base}
+      scrollViewRef={scrollViewRef}
       contentStyle={styles.content}
       header={<PracticeHeader progress={progress} sentenceIndex={sentenceIndex} topic={topic} />}
       footer={
@@ -97,12 +105,14 @@ export function SentencePractice({
         state={state}
         alignedAttempt={alignedAttempt}
       />
-      <PracticeStatus
-        sentence={sentence}
-        state={state}
-        alignedAttempt={alignedAttempt}
-        hasPlaybackFailed={playback.hasFailed}
-      />
+      <View key={state.status} style={styles.content} onLayout={scrollForStatus}>
+        <PracticeStatus
+          sentence={sentence}
+          state={state}
+          alignedAttempt={alignedAttempt}
+          hasPlaybackFailed={playback.hasFailed}
+        />
+      </View>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import type { PropsWithChildren, ReactElement, ReactNode } from "react";
+import type { PropsWithChildren, ReactElement, ReactNode, Ref } from "react";
 import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -19,6 +19,7 @@ interface ScreenProps extends PropsWithChildren {
   /** True inside the tab navigator, whose bar already clears the bottom inset. */
   hasTabBar?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
+  scrollViewRef?: Ref<ScrollView>;
 }
 
 /** The frame of a screen: safe areas, status bar, scrolling, and a centred column on tablets. */
@@ -29,6 +30,7 @@ export function Screen({
   banner,
   hasTabBar = false,
   contentStyle,
+  scrollViewRef,
   children,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -40,6 +42,7 @@ export function Screen({
       <View style={{ height: insets.top, backgroundColor: banner?.color }} />
       {header && <View style={screenStyles.column}>{header}</View>}
       <ScrollView
+        ref={scrollViewRef}
         bounces={!banner}
         alwaysBounceVertical={false}
         contentContainerStyle={styles.scrollContent}
