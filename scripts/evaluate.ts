@@ -8,6 +8,7 @@ import {
   type AnalyzedClip,
 } from "./evaluation/corpusMeasures";
 import { formatTally, printFailures, reportTargets, sumTallies } from "./evaluation/measure";
+import { runCommand } from "./evaluation/runCommand";
 
 const USAGE = "Usage: npm run evaluate -- [--failures] CORPUS_DIRECTORY";
 
@@ -25,7 +26,7 @@ function printBreakdown(clips: AnalyzedClip[], field: "group" | "condition" | "s
   console.table(Object.fromEntries(rows));
 }
 
-async function evaluateCorpus(): Promise<void> {
+runCommand(async () => {
   const { values, positionals } = parseArgs({
     options: { failures: { type: "boolean" } },
     allowPositionals: true,
@@ -40,9 +41,4 @@ async function evaluateCorpus(): Promise<void> {
   printBreakdown(clips, "speakerType");
   if (values.failures) printFailures(TARGET_MEASURES, clips);
   if (!reportTargets(TARGET_MEASURES, clips)) process.exitCode = 1;
-}
-
-evaluateCorpus().catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
 });

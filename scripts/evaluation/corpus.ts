@@ -1,9 +1,9 @@
-import { readFile } from "node:fs/promises";
 import path from "node:path";
 
 import { z } from "zod";
 
 import { readAudioFile } from "../audio/readAudioFile";
+import { readJsonFile } from "../content/sources";
 
 const manifestEntrySchema = z.object({
   id: z.string(),
@@ -31,20 +31,16 @@ export type CorpusClip = z.infer<typeof manifestEntrySchema> & {
   referencePitch: z.infer<typeof referencePitchSchema> | null;
 };
 
-async function readJsonFile<Value>(filePath: string, schema: z.ZodType<Value>): Promise<Value> {
-  return schema.parse(JSON.parse(await readFile(filePath, "utf8")));
-}
-
 /** Yields each clip that `corpusDirectory`/manifest.json lists, with its audio and reference pitch. */
 export async function* readCorpus(corpusDirectory: string): AsyncGenerator<CorpusClip> {
   const manifestPath = path.join(corpusDirectory, "manifest.json");
-  for (const entry of await readJsonFile(manifestPath, z.array(manifestEntrySchema))) {
+  for (const entry of readJsonFile(manifestPath, z.array(manifestEntrySchema))) {
     const { file, referencePitchFile } = entry;
     yield {
       ...entry,
       samples: await readAudioFile(path.join(corpusDirectory, file)),
       referencePitch: referencePitchFile
-        ? await readJsonFile(path.join(corpusDirectory, referencePitchFile), referencePitchSchema)
+        ? readJsonFile(path.join(corpusDirectory, referencePitchFile), referencePitchSchema)
         : null,
     };
   }

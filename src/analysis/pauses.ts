@@ -1,5 +1,12 @@
 import { FRAME_HOP_MS, MIN_PAUSE_MS } from "./constants";
-import { convertToTimeRange, countFrames, findRuns, type Frame, type FrameRange } from "./frame";
+import {
+  convertToTimeRange,
+  countFrames,
+  findRuns,
+  type BandLevels,
+  type Frame,
+  type FrameRange,
+} from "./frame";
 import { computeThresholdDb, type ReferenceLevels } from "./referenceLevels";
 import type { TimeRange } from "./types";
 
@@ -7,7 +14,10 @@ const SILENCE_RANGE_DB = 30;
 const SILENCE_FRICATIVE_RANGE_DB = 38;
 const SILENCE_NOISE_MARGIN_DB = 6;
 
-/** Two silences this far apart without voicing enclose a breath; consonants are shorter. */
+/** A sound this far below the peak can be a breath. */
+const BREATH_RANGE_DB = 18;
+
+/** Two silences that span this long enclose a breath or a click; consonant clusters are shorter. */
 const MIN_BREATH_PAUSE_MS = 360;
 
 /** The sound stops and resumes within the frames on either side of `silence`. */
@@ -15,7 +25,7 @@ function measureSilenceMs(silence: FrameRange): number {
   return (countFrames(silence) + 1) * FRAME_HOP_MS;
 }
 
-/** Returns the one pause among the silences of an unvoiced gap, with any breath or click inside it. */
+/** Returns the one pause among the silences of a gap, with any breath inside it. */
 function selectPause(silences: FrameRange[]): FrameRange | null {
   if (silences.length === 0) return null;
   const extent = {
@@ -26,37 +36,31 @@ function selectPause(silences: FrameRange[]): FrameRange | null {
   return silences.find((silence) => measureSilenceMs(silence) >= MIN_PAUSE_MS) ?? null;
 }
 
-/** Finds the gaps between `voicedRuns` that are quiet in both bands, which a fricative is not. */
+/** Finds the unvoiced gaps within `voicedRange` that are quiet in both bands, unlike a fricative. */
 export function findPauses(
   frames: readonly Frame[],
   levels: ReferenceLevels,
-  voicedRuns: FrameRange[],
+  f0Hz: readonly (number | null)[],
+  voicedRange: FrameRange,
 ): TimeRange[] {
-  const voiceThresholdDb = computeThresholdDb(
-    levels,
-    "voiceBandDb",
-    SILENCE_RANGE_DB,
-    SILENCE_NOISE_MARGIN_DB,
-  );
-  const fricativeThresholdDb = computeThresholdDb(
-    levels,
-    "fricativeBandDb",
-    SILENCE_FRICATIVE_RANGE_DB,
-    SILENCE_NOISE_MARGIN_DB,
-  );
-  return voicedRuns.slice(1).flatMap((nextRun, index) => {
-    const gapStartIndex = voicedRuns[index].endIndex;
-    const silentFlags = frames
-      .slice(gapStartIndex, nextRun.startIndex)
-      .map(
-        (frame) =>
-          frame.voiceBandDb < voiceThresholdDb && frame.fricativeBandDb < fricativeThresholdDb,
-      );
-    const pause = selectPause(findRuns(silentFlags));
-    if (!pause) return [];
-    return convertToTimeRange({
-      startIndex: gapStartIndex + pause.startIndex - 1,
-      endIndex: gapStartIndex + pause.endIndex + 1,
+  const getThresholdDb = (band: keyof BandLevels, rangeDb: number): number =>
+    computeThresholdDb(levels, band, rangeDb, SILENCE_NOISE_MARGIN_DB);
+  const breathThresholdDb = getThresholdDb("voiceBandDb", BREATH_RANGE_DB);
+  const voiceThresholdDb = getThresholdDb("voiceBandDb", SILENCE_RANGE_DB);
+  const fricativeThresholdDb = getThresholdDb("fricativeBandDb", SILENCE_FRICATIVE_RANGE_DB);
+  const isSilent = (frame: Frame): boolean =>
+    frame.voiceBandDb < voiceThresholdDb && frame.fricativeBandDb < fricativeThresholdDb;
+
+  return findRuns(
+    frames.map((frame, index) => f0Hz[index] === null && frame.voiceBandDb < breathThresholdDb),
+  )
+    .filter((gap) => gap.startIndex > voicedRange.startIndex && gap.endIndex < voicedRange.endIndex)
+    .flatMap(({ startIndex, endIndex }) => {
+      const pause = selectPause(findRuns(frames.slice(startIndex, endIndex).map(isSilent)));
+      if (!pause) return [];
+      return convertToTimeRange({
+        startIndex: startIndex + pause.startIndex - 1,
+        endIndex: startIndex + pause.endIndex + 1,
+      });
     });
-  });
 }

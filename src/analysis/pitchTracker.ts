@@ -29,9 +29,9 @@ export function trackPitch(frames: readonly Frame[], levels: ReferenceLevels): (
   const path = findPitchPath(pathFrames, computeMedian(clearPitchesHz));
   const runs = findRuns(path.map(Boolean)).map((run) => ({
     ...run,
-    hasClearFrame: path
+    clearFrameCount: path
       .slice(run.startIndex, run.endIndex)
-      .some((candidate) => candidate && isClearlyVoiced(candidate)),
+      .filter((candidate) => candidate && isClearlyVoiced(candidate)).length,
   }));
   for (const { startIndex, endIndex } of selectSpeechRuns(frames, runs, levels.peakDb)) {
     for (let index = startIndex; index < endIndex; index++) f0Hz[index] = path[index]?.f0Hz ?? null;

@@ -1,6 +1,6 @@
 import { FRAME_HOP_MS, LIVELY_THRESHOLD_SEMITONES } from "./constants";
 import { measureEnding, UNMEASURED_ENDING, type Ending } from "./ending";
-import { convertToTimeRange, findRuns, type Frame, type FrameRange } from "./frame";
+import { convertToTimeRange, type Frame, type FrameRange } from "./frame";
 import { findPauses } from "./pauses";
 import { createPitchContour, isVoiced } from "./pitchContour";
 import { trackPitch } from "./pitchTracker";
@@ -54,13 +54,13 @@ export function analyzeFrames(
     lively: livelinessSemitones >= LIVELY_THRESHOLD_SEMITONES,
   };
 
-  const voicedRuns = findRuns(f0Hz.map(isVoiced));
-  if (voicedRuns.length === 0)
+  const voicedFlags = f0Hz.map(isVoiced);
+  if (!voicedFlags.includes(true))
     return { ...pitch, ...UNMEASURED_ENDING, speechSpan: null, voicedSpan: null, pauses: [] };
 
   const voicedRange = {
-    startIndex: voicedRuns[0].startIndex,
-    endIndex: voicedRuns[voicedRuns.length - 1].endIndex,
+    startIndex: voicedFlags.indexOf(true),
+    endIndex: voicedFlags.lastIndexOf(true) + 1,
   };
   const ending = measureEnding(contour, livelinessSemitones);
   const trailingFrames = frames.slice(voicedRange.endIndex);
@@ -69,6 +69,6 @@ export function analyzeFrames(
     ...(isEndingHeard(ending, trailingFrames, levels, isCutOff) ? ending : UNMEASURED_ENDING),
     speechSpan: convertToTimeRange(includeConsonants(frames, levels, voicedRange)),
     voicedSpan: convertToTimeRange(voicedRange),
-    pauses: findPauses(frames, levels, voicedRuns),
+    pauses: findPauses(frames, levels, f0Hz, voicedRange),
   };
 }
