@@ -8,6 +8,7 @@ import { AccessibilityInfo, Platform } from "react-native";
 
 import { createBrowserMicrophone } from "./browserMicrophone";
 import { createBrowserPlayback } from "./browserPlayback";
+import { ChartGallery } from "./ChartGallery";
 import { parseScenario } from "./scenario";
 import { createScenarioServices } from "./scenarioServices";
 import { seedScenario } from "./seedScenario";
@@ -30,6 +31,7 @@ function DevApp(): ReactNode {
   useEffect(() => {
     seeding.then(() => setIsSeeded(true));
   }, []);
+  if (scenario.chartGallery) return <ChartGallery level={scenario.chartGallery} />;
   return isSeeded && <App services={services} />;
 }
 

@@ -1,4 +1,3 @@
-
 import { levelSchema } from "@/domain/content";
 import { GRADE_SYSTEMS, LANGUAGES } from "@/domain/settings";
 import { z } from "zod";
@@ -32,6 +31,7 @@ const scenarioSchema = z
     storage: z.enum(["writeFailure", "readFailure"]),
     moreApps: z.literal("empty"),
     level: integerSchema.pipe(levelSchema),
+    chartGallery: integerSchema.pipe(levelSchema),
     language: z.enum(LANGUAGES),
     gradeSystem: z.enum(GRADE_SYSTEMS),
   })
