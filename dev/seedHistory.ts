@@ -8,7 +8,9 @@ import { createDefaultSettings, type Settings } from "@/domain/settings";
 import { AppStore } from "@/storage/appStore";
 import { SETTINGS_KEY } from "@/storage/keys";
 import type { KeyValueStore } from "@/storage/keyValueStore";
-import { addMinutes, startOfToday, subDays } from "date-fns";
+import { addMinutes } from "date-fns/addMinutes";
+import { startOfToday } from "date-fns/startOfToday";
+import { subDays } from "date-fns/subDays";
 
 export const HISTORY_NAMES = ["one", "gaps", "month", "year", "weakSpot", "twoDays"] as const;
 export type HistoryName = (typeof HISTORY_NAMES)[number];

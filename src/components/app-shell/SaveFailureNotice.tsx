@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useIsSaveFailing } from "@/hooks/useSaveStatus";
 import { colors } from "@/theme/colors";
 import { spacing } from "@/theme/layout";
@@ -12,7 +13,9 @@ import { spacing } from "@/theme/layout";
 /** Renders nothing unless writes keep failing. */
 export function SaveFailureNotice(): ReactElement | null {
   const { t } = useTranslation();
-  if (!useIsSaveFailing()) return null;
+  const isSaveFailing = useIsSaveFailing();
+  useAnnouncement(isSaveFailing ? t("appErrors.saveFailing") : null);
+  if (!isSaveFailing) return null;
   return (
     <Card accessible role="alert" backgroundColor={colors.dangerSoft} style={styles.notice}>
       <Icon name="content-save-alert-outline" color={colors.danger} />

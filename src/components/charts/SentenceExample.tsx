@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { Notice } from "@/components/ui/Notice";
 import { getSentenceTopic, type Sentence } from "@/domain/content";
 import { usePlayback } from "@/hooks/usePlayback";
 import { colors, topicColors } from "@/theme/colors";
@@ -30,9 +30,12 @@ export function SentenceExample({ sentence }: { sentence: Sentence }): ReactElem
         <PitchChart sentence={sentence} playback={playback} />
       </View>
       {playback.hasFailed && (
-        <AppText role="alert" variant="secondary" weight={700} color={colors.danger} align="center">
-          {t("practice.problems.playbackFailed.title")}
-        </AppText>
+        <Notice
+          tone="danger"
+          icon="volume-off"
+          title={t("practice.problems.playbackFailed.title")}
+          message={t("practice.problems.playbackFailed.message")}
+        />
       )}
       <View style={styles.actions}>
         <Button isCompact colorSet={colorSet} style={styles.action} {...modelActions.normal} />

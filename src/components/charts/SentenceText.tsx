@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -21,6 +21,7 @@ interface SentenceTextProps {
   color: string;
   /** Fills each line. Otherwise lines break at the pauses where they can. */
   isCompact?: boolean;
+  ref?: Ref<View>;
 }
 
 /**
@@ -32,6 +33,7 @@ export function SentenceText({
   fontSize,
   color,
   isCompact = false,
+  ref,
 }: SentenceTextProps): ReactElement {
   const renderText = (text: string): ReactElement => (
     <AppText
@@ -65,6 +67,7 @@ export function SentenceText({
 
   return (
     <View
+      ref={ref}
       accessible
       role="heading"
       aria-label={sentence.text}
@@ -73,7 +76,7 @@ export function SentenceText({
       style={rowStyle}
     >
       {(isCompact ? [sentence.words] : getPhrases(sentence)).map((phrase, phraseIndex) => (
-        <View key={phraseIndex} style={rowStyle}>
+        <View key={phraseIndex} style={[rowStyle, styles.phrase]}>
           {phrase.map(renderWord)}
         </View>
       ))}
@@ -83,6 +86,8 @@ export function SentenceText({
 
 const styles = StyleSheet.create({
   row: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+  // Without slack, Yoga's rounding error wraps the last word of a phrase that fits exactly.
+  phrase: { flexGrow: 0.05 },
   word: { flexDirection: "row" },
   underline: {
     position: "absolute",

@@ -70,7 +70,7 @@ export function SummaryBanner({ progress, isNewBest, colorSet }: SummaryBannerPr
             accessible
             role="img"
             aria-label={t("common.starCount", total)}
-            style={styles.totalRow}
+            style={styles.total}
           >
             <Icon name="star" color={colors.star} size={30} />
             <AppText variant="subtitle" color={colors.inverseText}>
@@ -119,6 +119,7 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     gap: spacing.sm,
   },
+  total: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   badge: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

@@ -33,7 +33,7 @@ export function BenefitList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { alignSelf: "center", gap: spacing.sm },
+  list: { maxWidth: "100%", alignSelf: "center", gap: spacing.sm },
   benefit: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   text: { flexShrink: 1 },
 });

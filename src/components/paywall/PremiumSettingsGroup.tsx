@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { isAfter } from "date-fns";
+import { isAfter } from "date-fns/isAfter";
 import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";

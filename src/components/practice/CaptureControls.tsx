@@ -36,6 +36,13 @@ export function CaptureControls({
   const modelActions = useModelActions(sentence, playback);
   const isCapturing = isCaptureActive(attempt.state);
   const isGuarded = useDoubleTapGuard(isCapturing ? "capturing" : "idle");
+
+  // An early tap is ignored rather than disabled: TalkBack speaks a change of the disabled state.
+  function toggleCapture(): void {
+    if (!isCapturing) attempt.startCapture();
+    else if (attempt.state.status === "capturing" && !isGuarded) attempt.finishCapture();
+  }
+
   return (
     <View>
       <View style={styles.row}>
@@ -43,8 +50,7 @@ export function CaptureControls({
         <MicrophoneButton
           isCapturing={isCapturing}
           color={topicColors[getSentenceTopic(sentence)].base}
-          disabled={isCapturing && (isGuarded || attempt.state.status === "starting")}
-          onPress={isCapturing ? attempt.finishCapture : attempt.startCapture}
+          onPress={toggleCapture}
         />
         <RoundButton {...modelActions.slow} disabled={isCapturing} />
       </View>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
+import { useAccessibilityFocus } from "@/hooks/useAccessibilityFocus";
 import { colors } from "@/theme/colors";
 import { radii, shadows, spacing } from "@/theme/layout";
 
@@ -17,7 +18,6 @@ const SHORT_SCREEN_DIAMETER = 72;
 interface MicrophoneButtonProps {
   isCapturing: boolean;
   color: string;
-  disabled: boolean;
   onPress(): void;
 }
 
@@ -25,19 +25,21 @@ interface MicrophoneButtonProps {
 export function MicrophoneButton({
   isCapturing,
   color,
-  disabled,
   onPress,
 }: MicrophoneButtonProps): ReactElement {
   const { t } = useTranslation();
+  // Retry is gone once capture starts, and a reader that lost its focus would speak into it.
+  const buttonRef = useAccessibilityFocus(isCapturing);
   const diameter = useIsShortScreen() ? SHORT_SCREEN_DIAMETER : DIAMETER;
   return (
     <Touchable
       aria-label={t(isCapturing ? "practice.done" : "practice.speakLabel")}
-      disabled={disabled}
+      ref={buttonRef}
       onPress={onPress}
       style={styles.button}
     >
-      <View style={[styles.halo, isCapturing && styles.activeHalo]}>
+      {/* Android loses the radius of a flattened view that later gains a colour. */}
+      <View collapsable={false} style={[styles.halo, isCapturing && styles.activeHalo]}>
         <View style={[styles.disc, { width: diameter, height: diameter }]}>
           <Icon
             name={isCapturing ? "stop" : "microphone"}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { SentenceText } from "@/components/charts/SentenceText";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { getSentenceTopic, type Sentence } from "@/domain/content";
+import { useAccessibilityFocus } from "@/hooks/useAccessibilityFocus";
 import { colors } from "@/theme/colors";
 import { spacing } from "@/theme/layout";
 
@@ -27,6 +28,8 @@ interface SentenceHeadingProps {
 
 export function SentenceHeading({ sentence, hasResult }: SentenceHeadingProps): ReactElement {
   const { t } = useTranslation();
+  // The button that opened this sentence is gone, so a screen reader starts again here.
+  const sentenceRef = useAccessibilityFocus(true);
   const isShortScreen = useIsShortScreen();
   const fontSize =
     getFontSize(sentence.text.length) * (isShortScreen ? SHORT_SCREEN_FONT_SCALE : 1);
@@ -38,6 +41,7 @@ export function SentenceHeading({ sentence, hasResult }: SentenceHeadingProps): 
         </SectionLabel>
       )}
       <SentenceText
+        ref={sentenceRef}
         sentence={sentence}
         fontSize={Math.round(fontSize)}
         isCompact={isShortScreen}

@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from "react";
-import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from "react-native";
+import { useEffect, useEffectEvent, useMemo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Screen } from "@/components/ui/Screen";
 import { getSentenceTopic, type Sentence } from "@/domain/content";
@@ -19,6 +19,7 @@ import { PracticeHeader } from "./PracticeHeader";
 import { PracticeStatus } from "./PracticeStatus";
 import { ResultControls } from "./ResultControls";
 import { SentenceHeading } from "./SentenceHeading";
+import { useOutcomeScroll } from "./useOutcomeScroll";
 
 interface SentencePracticeProps {
   sentence: Sentence;
@@ -72,12 +73,9 @@ export function SentencePractice({
     [navigation, isCapturing],
   );
 
-  // Where the content scrolls, an outcome is brought into view, and otherwise the sentence.
-  const scrollViewRef = useRef<ScrollView>(null);
-  function scrollForStatus({ nativeEvent }: LayoutChangeEvent): void {
-    const hasOutcome = state.status === "scored" || state.status === "failed";
-    scrollViewRef.current?.scrollTo({ y: hasOutcome ? nativeEvent.layout.y : 0, animated: false });
-  }
+  const { scrollViewRef, onStatusLayout } = useOutcomeScroll(
+    state.status === "scored" || state.status === "failed",
+  );
 
   const controlProps = { sentence, playback, attempt, onNext };
   return (
@@ -105,7 +103,7 @@ export function SentencePractice({
         state={state}
         alignedAttempt={alignedAttempt}
       />
-      <View key={state.status} style={styles.content} onLayout={scrollForStatus}>
+      <View key={state.status} style={styles.content} onLayout={onStatusLayout}>
         <PracticeStatus
           sentence={sentence}
           state={state}

@@ -43,6 +43,7 @@ export function OptionCard({
         role="radio"
         aria-checked={isSelected}
         aria-label={label}
+        language={titleLanguage}
         style={[styles.radio, isCompact && styles.compactRadio]}
         onPress={onSelect}
       >

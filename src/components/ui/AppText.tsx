@@ -1,5 +1,11 @@
 import type { ReactElement } from "react";
-import { Text, type TextProps, type TextStyle } from "react-native";
+import {
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  type TextProps,
+  type TextStyle,
+} from "react-native";
 
 import type { Language } from "@/domain/settings";
 import { LANGUAGE_TAGS } from "@/i18n/languages";
@@ -20,6 +26,7 @@ export interface AppTextProps extends TextProps {
   align?: TextStyle["textAlign"];
   /** The text's language, where it differs from the interface's. It selects font and voice. */
   language?: Language;
+  maxFontSizeMultiplier?: number;
 }
 
 export function AppText({
@@ -28,19 +35,33 @@ export function AppText({
   weight,
   align,
   language,
+  allowFontScaling = true,
+  maxFontSizeMultiplier = MAXIMUM_FONT_SCALE,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
   const interfaceLanguage = useLanguage();
   const textLanguage = language ?? interfaceLanguage;
-  const { weight: variantWeight, ...metrics } = textVariants[variant];
+  const { fontScale } = useWindowDimensions();
+  const {
+    weight: variantWeight,
+    fontSize,
+    lineHeight,
+  } = { ...textVariants[variant], ...StyleSheet.flatten(style) };
+  // The text is scaled here, because Android applies the maximum to the size but not the line height.
+  const scale = allowFontScaling ? Math.min(fontScale, maxFontSizeMultiplier) : 1;
   const fontStyle = getFontStyle(weight ?? variantWeight, textLanguage);
   return (
     <Text
       accessibilityLanguage={LANGUAGE_TAGS[textLanguage]}
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
-      style={[metrics, fontStyle, { color, textAlign: align }, style]}
+      allowFontScaling={false}
+      style={[
+        fontStyle,
+        { color, textAlign: align },
+        style,
+        { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
+      ]}
       {...textProps}
     />
   );

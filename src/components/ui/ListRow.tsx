@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { Language } from "@/domain/settings";
+import { useLanguageTag } from "@/i18n/useLanguage";
 import { colors } from "@/theme/colors";
 import { sizes, spacing } from "@/theme/layout";
 
@@ -26,6 +27,7 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const languageTag = useLanguageTag(titleLanguage);
   const content = (
     <>
       {leading}
@@ -44,13 +46,18 @@ export function ListRow({
   );
   if (!touchableProps.onPress) {
     return (
-      <View accessible aria-label={touchableProps["aria-label"]} style={[listRowStyles.row, style]}>
+      <View
+        accessible
+        accessibilityLanguage={languageTag}
+        aria-label={touchableProps["aria-label"]}
+        style={[listRowStyles.row, style]}
+      >
         {content}
       </View>
     );
   }
   return (
-    <Touchable style={[listRowStyles.row, style]} {...touchableProps}>
+    <Touchable language={titleLanguage} style={[listRowStyles.row, style]} {...touchableProps}>
       {content}
     </Touchable>
   );

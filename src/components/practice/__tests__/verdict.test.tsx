@@ -73,6 +73,16 @@ it("announces the verdict to screen readers", async () => {
   );
 });
 
+it("moves the screen reader's focus to the next sentence", async () => {
+  await openIntonationLesson({ isScreenReaderEnabled: async () => true });
+  jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+
+  await press("Skip");
+
+  const [[view, eventType]] = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.calls;
+  expect([view.props.testID, eventType]).toEqual(["sentence", "focus"]);
+});
+
 it("keeps the result during a visit to the explanation", async () => {
   const { microphone } = await openIntonationLesson();
   await speak(microphone, "rising");
