@@ -8,6 +8,10 @@ import { concatenateSamples, createSilence, sliceSamples } from "../audio/sample
 
 const INSERTED_PAUSE_MS = 300;
 const MIN_PAUSE_SHIFT_MS = 600;
+
+/** A shorter word, cut out of running speech, is a click; a speaker who pauses lengthens it. */
+const MIN_PAUSED_WORD_MS = 150;
+
 const RAW_FORMAT = ["-f", "f32le", "-ac", "1", "-ar", String(SAMPLE_RATE_HZ)];
 
 /** Runs ffmpeg with raw float samples on its standard input and output. */
@@ -45,6 +49,10 @@ export function listUnpausedWordIndexes(sentence: Sentence): number[] {
     );
   return [...sentence.words.slice(0, -1).keys()]
     .filter((wordIndex) => !sentence.pauses.some((pause) => pause.afterWordIndex === wordIndex))
+    .filter(
+      (wordIndex) =>
+        sentence.words[wordIndex].endMs - sentence.words[wordIndex].startMs >= MIN_PAUSED_WORD_MS,
+    )
     .sort((first, second) => getDistanceMs(second) - getDistanceMs(first));
 }
 

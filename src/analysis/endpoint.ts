@@ -3,29 +3,46 @@ import { getFrameCenterMs, type Frame, type FrameRange } from "./frame";
 import type { ReferenceLevels } from "./referenceLevels";
 import { findSpeechBoundary, isAudible } from "./speechExtent";
 import type { StopReason } from "./types";
+import { findUntrackedSyllable } from "./untrackedSyllable";
 
-/** A timeout waits this long for a sound that is under way to be confirmed as speech. */
-const CONFIRMATION_MS = 300;
-const RECENT_SOUND_FRAME_COUNT = 8;
+/** The edges of speech are too faint to detect, so a measured silence is about this much too long. */
+const FAINT_EDGES_MS = 160;
 
-/** Decides after each frame whether silence has ended the capture. */
+/** A timeout waits this long for a sound that is under way, such as a breath, to turn into speech. */
+const MAX_DEFERRAL_MS = 800;
+const RECENT_FRAME_COUNT = 6;
+const MIN_AUDIBLE_FRAME_COUNT = 2;
+
+function isSoundUnderWay(frames: readonly Frame[], levels: ReferenceLevels): boolean {
+  const audibleFrames = frames
+    .slice(-RECENT_FRAME_COUNT)
+    .filter((frame) => isAudible(frame, levels));
+  return audibleFrames.length >= MIN_AUDIBLE_FRAME_COUNT;
+}
+
+function hasExpired(
+  deadlineMs: number,
+  frames: readonly Frame[],
+  levels: ReferenceLevels,
+): boolean {
+  const overdueMs = getFrameCenterMs(frames.length) - deadlineMs;
+  return overdueMs >= MAX_DEFERRAL_MS || (overdueMs >= 0 && !isSoundUnderWay(frames, levels));
+}
+
+/** Decides whether silence has ended the capture. `voicedRange` is null before any speech. */
 export function findTimeout(
   frames: readonly Frame[],
   levels: ReferenceLevels,
   voicedRange: FrameRange | null,
 ): StopReason | null {
-  const hasExpired = (deadlineMs: number): boolean => {
-    const overdueMs = getFrameCenterMs(frames.length - 1) + FRAME_HOP_MS - deadlineMs;
-    if (overdueMs < 0) return false;
-    return (
-      overdueMs >= CONFIRMATION_MS ||
-      !frames.slice(-RECENT_SOUND_FRAME_COUNT).some((frame) => isAudible(frame, levels))
-    );
-  };
-  if (!voicedRange) return hasExpired(NO_SPEECH_TIMEOUT_MS) ? "noSpeechTimeout" : null;
+  if (!voicedRange)
+    return hasExpired(NO_SPEECH_TIMEOUT_MS, frames, levels) ? "noSpeechTimeout" : null;
 
-  const lastVoicedIndex = voicedRange.endIndex - 1;
-  if (!hasExpired(getFrameCenterMs(lastVoicedIndex) + SILENCE_TIMEOUT_MS)) return null;
-  const speechEndMs = getFrameCenterMs(findSpeechBoundary(frames, levels, lastVoicedIndex, 1));
-  return hasExpired(speechEndMs + SILENCE_TIMEOUT_MS) ? "silenceTimeout" : null;
+  const timeoutFrameCount = SILENCE_TIMEOUT_MS / FRAME_HOP_MS;
+  if (frames.length - voicedRange.endIndex < timeoutFrameCount) return null;
+  const speechEndMs = getFrameCenterMs(
+    findSpeechBoundary(frames, levels, voicedRange.endIndex - 1, 1),
+  );
+  if (!hasExpired(speechEndMs + FAINT_EDGES_MS + SILENCE_TIMEOUT_MS, frames, levels)) return null;
+  return findUntrackedSyllable(frames.slice(-timeoutFrameCount), levels) ? null : "silenceTimeout";
 }

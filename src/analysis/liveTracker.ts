@@ -1,6 +1,6 @@
 import { FRAME_HOP_MS } from "./constants";
 import type { Frame, FrameRange } from "./frame";
-import { createPitchContour } from "./pitchContour";
+import { createPitchContour, isVoiced } from "./pitchContour";
 import { trackPitch } from "./pitchTracker";
 import type { ReferenceLevels } from "./referenceLevels";
 import { DISTANT_PHRASE_DB, MAX_PHRASE_GAP_FRAME_COUNT } from "./speechRuns";
@@ -12,6 +12,9 @@ const UPDATE_INTERVAL_FRAME_COUNT = 3;
 
 /** A frame's pitch is revised until this many later frames have arrived. */
 const PROVISIONAL_FRAME_COUNT = 6;
+
+/** The pitch of these earlier frames tells the tracker how high the voice is. */
+const HISTORY_FRAME_COUNT = 50;
 
 export const MAX_LIVE_ENTRY_COUNT = 128;
 
@@ -33,7 +36,11 @@ export class LiveTracker {
   updateTrack(frames: readonly Frame[], levels: ReferenceLevels): void {
     if (frames.length % UPDATE_INTERVAL_FRAME_COUNT !== 0) return;
     const windowStartIndex = Math.max(0, frames.length - WINDOW_FRAME_COUNT);
-    const windowF0Hz = trackPitch(frames.slice(windowStartIndex), levels);
+    const windowF0Hz = trackPitch(
+      frames.slice(windowStartIndex),
+      levels,
+      this.f0Hz.slice(-HISTORY_FRAME_COUNT).filter(isVoiced),
+    );
     this.f0Hz.length = this.finalFrameCount;
     this.f0Hz.push(...windowF0Hz.slice(this.finalFrameCount - windowStartIndex));
 

@@ -11,7 +11,7 @@ import { computeThresholdDb, type ReferenceLevels } from "./referenceLevels";
 import type { TimeRange } from "./types";
 
 const SILENCE_RANGE_DB = 30;
-const SILENCE_FRICATIVE_RANGE_DB = 38;
+const SILENCE_FRICATIVE_RANGE_DB = 45;
 const SILENCE_NOISE_MARGIN_DB = 6;
 
 /** A sound this far below the peak can be a breath. */

@@ -8,8 +8,18 @@ import { computeMedian } from "./statistics";
 const VOICING_RANGE_DB = 23;
 const VOICING_NOISE_MARGIN_DB = 4;
 
-/** Returns the pitch of the speech in each of `frames`, or null where it is unvoiced. */
-export function trackPitch(frames: readonly Frame[], levels: ReferenceLevels): (number | null)[] {
+/** Low rumble passes YIN's threshold in a frame or two by chance. */
+const MIN_CLEAR_FRAME_COUNT = 3;
+
+/**
+ * Returns the pitch of the speech in each of `frames`, or null where it is unvoiced.
+ * `earlierPitchesHz` are the same speaker's, from before `frames`.
+ */
+export function trackPitch(
+  frames: readonly Frame[],
+  levels: ReferenceLevels,
+  earlierPitchesHz: readonly number[] = [],
+): (number | null)[] {
   const f0Hz = new Array<number | null>(frames.length).fill(null);
   const thresholdDb = computeThresholdDb(
     levels,
@@ -24,14 +34,14 @@ export function trackPitch(frames: readonly Frame[], levels: ReferenceLevels): (
   const clearPitchesHz = pathFrames.flatMap(
     ({ candidates }) => candidates.find(isClearlyVoiced)?.f0Hz ?? [],
   );
-  if (clearPitchesHz.length === 0) return f0Hz;
+  if (clearPitchesHz.length < MIN_CLEAR_FRAME_COUNT) return f0Hz;
 
-  const path = findPitchPath(pathFrames, computeMedian(clearPitchesHz));
+  const path = findPitchPath(pathFrames, computeMedian([...earlierPitchesHz, ...clearPitchesHz]));
   const runs = findRuns(path.map(Boolean)).map((run) => ({
     ...run,
-    clearFrameCount: path
+    hasClearFrame: path
       .slice(run.startIndex, run.endIndex)
-      .filter((candidate) => candidate && isClearlyVoiced(candidate)).length,
+      .some((candidate) => candidate && isClearlyVoiced(candidate)),
   }));
   for (const { startIndex, endIndex } of selectSpeechRuns(frames, runs, levels.peakDb)) {
     for (let index = startIndex; index < endIndex; index++) f0Hz[index] = path[index]?.f0Hz ?? null;

@@ -1,13 +1,13 @@
 import type { Frame } from "./frame";
 import { computeThresholdDb, type ReferenceLevels } from "./referenceLevels";
 
-const AUDIBLE_RANGE_DB = 32;
+const AUDIBLE_RANGE_DB = 30;
 const AUDIBLE_FRICATIVE_RANGE_DB = 38;
-const AUDIBLE_NOISE_MARGIN_DB = 10;
+const AUDIBLE_NOISE_MARGIN_DB = 8;
 
-/** Unvoiced consonants reach at most 400 ms from a vowel, with closures of up to 120 ms. */
+/** Unvoiced consonants reach at most 400 ms from a vowel, with closures of up to 100 ms. */
 const MAX_CONSONANT_FRAME_COUNT = 20;
-const MAX_CLOSURE_FRAME_COUNT = 6;
+const MAX_CLOSURE_FRAME_COUNT = 5;
 
 /** Whether `frame` is loud enough, in either band, to be part of the speech. */
 export function isAudible(frame: Frame, levels: ReferenceLevels): boolean {

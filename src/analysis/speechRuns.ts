@@ -1,7 +1,7 @@
 /** Tells the learner's voice from other periodic sound: taps, echoes and distant voices. */
 import { countFrames, findPeakDb, getVoiceLevelsDb, type Frame, type FrameRange } from "./frame";
 
-const MIN_RUN_FRAME_COUNT = 3;
+const MIN_RUN_FRAME_COUNT = 2;
 
 /** A short or unclear run this far below the peak is an echo or noise. */
 const FAINT_RUN_DB = 19;
@@ -12,9 +12,9 @@ const IMPULSE_DECAY_DB = 3;
 const IMPULSE_ATTACK_FRAME_COUNT = 2;
 const IMPULSE_DECAY_FRAME_COUNT = 5;
 
-/** A vowel holds its level for 80 ms, or lasts 140 ms. Any other run must be within 160 ms of one. */
+/** A vowel holds its level for 60 ms, or lasts 140 ms. Any other run must be within 160 ms of one. */
 const VOWEL_LEVEL_RANGE_DB = 8;
-const VOWEL_STEADY_FRAME_COUNT = 4;
+const VOWEL_STEADY_FRAME_COUNT = 3;
 const VOWEL_FRAME_COUNT = 7;
 const MAX_SYLLABLE_GAP_FRAME_COUNT = 8;
 
@@ -24,12 +24,9 @@ export const MAX_PHRASE_GAP_FRAME_COUNT = 15;
 /** A phrase that never comes this close to the peak is someone else's voice. */
 export const DISTANT_PHRASE_DB = 13;
 
-/** Low rumble passes YIN's threshold in a frame or two by chance. */
-const MIN_PHRASE_CLEAR_FRAME_COUNT = 3;
-
 export interface VoicedRun extends FrameRange {
-  /** The frames that pass YIN's threshold within the pitch range. */
-  clearFrameCount: number;
+  /** Whether any of its frames passes YIN's threshold within the pitch range. */
+  hasClearFrame: boolean;
 }
 
 function groupRuns(runs: VoicedRun[], maxGapFrameCount: number): VoicedRun[][] {
@@ -42,10 +39,6 @@ function groupRuns(runs: VoicedRun[], maxGapFrameCount: number): VoicedRun[][] {
   return groups;
 }
 
-function countClearFrames(runs: VoicedRun[]): number {
-  return runs.reduce((total, run) => total + run.clearFrameCount, 0);
-}
-
 /** Whether the sound in `range` only dies away, like a tap or a knock. */
 export function isImpulse(frames: readonly Frame[], range: FrameRange): boolean {
   const levelsDb = getVoiceLevelsDb(frames, range);
@@ -56,7 +49,7 @@ export function isImpulse(frames: readonly Frame[], range: FrameRange): boolean 
 }
 
 function isFaint(frames: readonly Frame[], run: VoicedRun, peakDb: number): boolean {
-  const isDoubtful = run.clearFrameCount === 0 || countFrames(run) < SHORT_RUN_FRAME_COUNT;
+  const isDoubtful = !run.hasClearFrame || countFrames(run) < SHORT_RUN_FRAME_COUNT;
   return isDoubtful && findPeakDb(frames, run) < peakDb - FAINT_RUN_DB;
 }
 
@@ -83,7 +76,7 @@ export function selectSpeechRuns(
     .filter((neighbours) => neighbours.some((run) => isVowel(frames, run)))
     .flat();
   return groupRuns(syllableRuns, MAX_PHRASE_GAP_FRAME_COUNT)
-    .filter((phrase) => countClearFrames(phrase) >= MIN_PHRASE_CLEAR_FRAME_COUNT)
+    .filter((phrase) => phrase.some((run) => run.hasClearFrame))
     .filter((phrase) => phrase.some((run) => findPeakDb(frames, run) > peakDb - DISTANT_PHRASE_DB))
     .flat();
 }

@@ -2,18 +2,17 @@ import { countFrames, findRuns, type Frame } from "./frame";
 import { computeThresholdDb, type ReferenceLevels } from "./referenceLevels";
 import { isImpulse } from "./speechRuns";
 
-const SEARCH_FRAME_COUNT = 25;
 const MIN_SYLLABLE_FRAME_COUNT = 4;
 const SYLLABLE_RANGE_DB = 14;
 const SYLLABLE_NOISE_MARGIN_DB = 10;
 
-/** A vowel's voice band exceeds its fricative band by this much; a final consonant's does not. */
-const VOWEL_BAND_RATIO_DB = 6;
-
 /** "attached" continues the last tracked syllable; "separate" is a syllable of its own. */
 export type UntrackedSyllable = "attached" | "separate";
 
-/** Looks for a loud vowel without a pitch, such as creak, in the frames after the last voiced one. */
+/**
+ * Looks for a vowel without a pitch, such as creak, in frames that follow the last voiced one. It is
+ * loud, and unlike a fricative it is louder in the voice band than above 3 kHz.
+ */
 export function findUntrackedSyllable(
   trailingFrames: readonly Frame[],
   levels: ReferenceLevels,
@@ -24,12 +23,9 @@ export function findUntrackedSyllable(
     SYLLABLE_RANGE_DB,
     SYLLABLE_NOISE_MARGIN_DB,
   );
-  const vowelFlags = trailingFrames
-    .slice(0, SEARCH_FRAME_COUNT)
-    .map(
-      ({ voiceBandDb, fricativeBandDb }) =>
-        voiceBandDb > Math.max(thresholdDb, fricativeBandDb + VOWEL_BAND_RATIO_DB),
-    );
+  const vowelFlags = trailingFrames.map(
+    ({ voiceBandDb, fricativeBandDb }) => voiceBandDb > Math.max(thresholdDb, fricativeBandDb),
+  );
   const lastVowel = findRuns(vowelFlags)
     .filter(
       (run) => countFrames(run) >= MIN_SYLLABLE_FRAME_COUNT && !isImpulse(trailingFrames, run),

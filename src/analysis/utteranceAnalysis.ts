@@ -13,6 +13,9 @@ import { findUntrackedSyllable } from "./untrackedSyllable";
 /** Speech that was voiced within 300 ms of a cut-off may have been in a consonant. */
 const MIN_FINISHED_FRAME_COUNT = 15;
 
+/** A sound within 500 ms of the last voicing may be the last syllable. */
+const LAST_SYLLABLE_FRAME_COUNT = 25;
+
 /** Whether `ending` describes the end of the speech, given the frames after the last voiced one. */
 function isEndingHeard(
   ending: Ending,
@@ -21,7 +24,10 @@ function isEndingHeard(
   isCutOff: boolean,
 ): boolean {
   if (isCutOff && trailingFrames.length < MIN_FINISHED_FRAME_COUNT) return false;
-  const untrackedSyllable = findUntrackedSyllable(trailingFrames, levels);
+  const untrackedSyllable = findUntrackedSyllable(
+    trailingFrames.slice(0, LAST_SYLLABLE_FRAME_COUNT),
+    levels,
+  );
   // Creak is the usual continuation of a fall, but it contradicts a rise.
   if (untrackedSyllable === "attached") return ending.detectedEnding === "falling";
   return untrackedSyllable === null;
