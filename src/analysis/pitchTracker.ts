@@ -8,9 +8,6 @@ import { computeMedian } from "./statistics";
 const VOICING_RANGE_DB = 23;
 const VOICING_NOISE_MARGIN_DB = 4;
 
-/** Low rumble passes YIN's threshold in a frame or two by chance. */
-const MIN_CLEAR_FRAME_COUNT = 3;
-
 /**
  * Returns the pitch of the speech in each of `frames`, or null where it is unvoiced.
  * `earlierPitchesHz` are the same speaker's, from before `frames`.
@@ -34,14 +31,14 @@ export function trackPitch(
   const clearPitchesHz = pathFrames.flatMap(
     ({ candidates }) => candidates.find(isClearlyVoiced)?.f0Hz ?? [],
   );
-  if (clearPitchesHz.length < MIN_CLEAR_FRAME_COUNT) return f0Hz;
+  if (clearPitchesHz.length === 0) return f0Hz;
 
   const path = findPitchPath(pathFrames, computeMedian([...earlierPitchesHz, ...clearPitchesHz]));
   const runs = findRuns(path.map(Boolean)).map((run) => ({
     ...run,
-    hasClearFrame: path
+    clearFrameCount: path
       .slice(run.startIndex, run.endIndex)
-      .some((candidate) => candidate && isClearlyVoiced(candidate)),
+      .filter((candidate) => candidate && isClearlyVoiced(candidate)).length,
   }));
   for (const { startIndex, endIndex } of selectSpeechRuns(frames, runs, levels.peakDb)) {
     for (let index = startIndex; index < endIndex; index++) f0Hz[index] = path[index]?.f0Hz ?? null;

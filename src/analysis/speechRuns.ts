@@ -24,9 +24,12 @@ export const MAX_PHRASE_GAP_FRAME_COUNT = 15;
 /** A phrase that never comes this close to the peak is someone else's voice. */
 export const DISTANT_PHRASE_DB = 13;
 
+/** Low rumble passes YIN's threshold in a frame or two by chance. */
+const MIN_PHRASE_CLEAR_FRAME_COUNT = 3;
+
 export interface VoicedRun extends FrameRange {
-  /** Whether any of its frames passes YIN's threshold within the pitch range. */
-  hasClearFrame: boolean;
+  /** The frames that pass YIN's threshold within the pitch range. */
+  clearFrameCount: number;
 }
 
 function groupRuns(runs: VoicedRun[], maxGapFrameCount: number): VoicedRun[][] {
@@ -39,6 +42,10 @@ function groupRuns(runs: VoicedRun[], maxGapFrameCount: number): VoicedRun[][] {
   return groups;
 }
 
+function countClearFrames(runs: VoicedRun[]): number {
+  return runs.reduce((total, run) => total + run.clearFrameCount, 0);
+}
+
 /** Whether the sound in `range` only dies away, like a tap or a knock. */
 export function isImpulse(frames: readonly Frame[], range: FrameRange): boolean {
   const levelsDb = getVoiceLevelsDb(frames, range);
@@ -49,7 +56,7 @@ export function isImpulse(frames: readonly Frame[], range: FrameRange): boolean 
 }
 
 function isFaint(frames: readonly Frame[], run: VoicedRun, peakDb: number): boolean {
-  const isDoubtful = !run.hasClearFrame || countFrames(run) < SHORT_RUN_FRAME_COUNT;
+  const isDoubtful = run.clearFrameCount === 0 || countFrames(run) < SHORT_RUN_FRAME_COUNT;
   return isDoubtful && findPeakDb(frames, run) < peakDb - FAINT_RUN_DB;
 }
 
@@ -76,7 +83,7 @@ export function selectSpeechRuns(
     .filter((neighbours) => neighbours.some((run) => isVowel(frames, run)))
     .flat();
   return groupRuns(syllableRuns, MAX_PHRASE_GAP_FRAME_COUNT)
-    .filter((phrase) => phrase.some((run) => run.hasClearFrame))
+    .filter((phrase) => countClearFrames(phrase) >= MIN_PHRASE_CLEAR_FRAME_COUNT)
     .filter((phrase) => phrase.some((run) => findPeakDb(frames, run) > peakDb - DISTANT_PHRASE_DB))
     .flat();
 }
