@@ -33,8 +33,9 @@ test.describe("before Setup", () => {
 });
 
 test("Home on the first run", async ({ app, captureScreen }) => {
-  await app.launchToHome({ moreApps: "empty" });
+  await app.launchToHome();
   await captureScreen("home-first-run", app.getText("home.continue.firstRunDetail"));
+  await app.launchToHome({ moreApps: "empty" });
   await captureScreen("home-no-more-apps", await scrollToEnd(app.getText("home.moreApps.empty")));
 });
 
@@ -48,7 +49,6 @@ test("Home with an unfinished lesson", async ({ app, captureScreen }) => {
 test("Home and the lesson lists in free use", async ({ app, captureScreen }) => {
   await app.launchToHome({ history: "twoDays" });
   await captureScreen("home", app.getText("home.continue.next"));
-  await captureScreen("home-more-apps", await scrollToEnd(app.getText("home.moreApps.title")));
   await app.openSection("intonation");
   await captureScreen("lessons-intonation", app.getLessonRows());
   await app.pressButton("common.back");

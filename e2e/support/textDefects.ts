@@ -43,6 +43,8 @@ export function findTextDefects(page: Page): Promise<string[]> {
     }
 
     function hasBrokenWord(node: Text): boolean {
+      // A URL or a scoped package name can be wider than any line.
+      if (/https?:|^@/.test(node.data)) return false;
       return [...node.data.matchAll(/[\p{Script=Latin}\d]+/gu)].some(
         ({ index, 0: word }) =>
           selectRange(node, index, index + word.length).getClientRects().length > 1,
