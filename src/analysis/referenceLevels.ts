@@ -70,8 +70,10 @@ export function updateReferenceLevels(
   frames: readonly Frame[],
 ): ReferenceLevels {
   // A Bluetooth microphone starts with zeros, which say nothing about the room.
-  if (levels.peakDb === SILENCE_DB && frames[frames.length - 1].voiceBandDb === SILENCE_DB)
-    return levels;
+  const hasZeros = frames
+    .slice(-NOISE_FRAME_COUNT)
+    .some((frame) => frame.voiceBandDb === SILENCE_DB);
+  if (hasZeros && levels.peakDb === SILENCE_DB) return levels;
   return {
     peakDb: raisePeak(levels.peakDb, frames),
     noiseFloor: lowerNoiseFloor(levels.noiseFloor, frames),
