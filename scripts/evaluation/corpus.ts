@@ -34,7 +34,7 @@ export type CorpusClip = z.infer<typeof manifestEntrySchema> & {
 /** Yields each clip that `corpusDirectory`/manifest.json lists, with its audio and reference pitch. */
 export async function* readCorpus(corpusDirectory: string): AsyncGenerator<CorpusClip> {
   const manifestPath = path.join(corpusDirectory, "manifest.json");
-  for (const entry of readJsonFile(manifestPath, z.array(manifestEntrySchema))) {
+  for (const entry of readJsonFile(manifestPath, z.array(manifestEntrySchema).nonempty())) {
     const { file, referencePitchFile } = entry;
     yield {
       ...entry,

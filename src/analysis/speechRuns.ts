@@ -24,8 +24,8 @@ export const MAX_PHRASE_GAP_FRAME_COUNT = 15;
 /** A phrase that never comes this close to the peak is someone else's voice. */
 export const DISTANT_PHRASE_DB = 13;
 
-/** Low rumble passes YIN's threshold in a frame or two by chance. */
-const MIN_PHRASE_CLEAR_FRAME_COUNT = 3;
+/** Low rumble passes YIN's threshold in a few frames by chance. */
+const MIN_SPEECH_CLEAR_FRAME_COUNT = 4;
 
 export interface VoicedRun extends FrameRange {
   /** The frames that pass YIN's threshold within the pitch range. */
@@ -82,8 +82,9 @@ export function selectSpeechRuns(
   const syllableRuns = groupRuns(plausibleRuns, MAX_SYLLABLE_GAP_FRAME_COUNT)
     .filter((neighbours) => neighbours.some((run) => isVowel(frames, run)))
     .flat();
-  return groupRuns(syllableRuns, MAX_PHRASE_GAP_FRAME_COUNT)
-    .filter((phrase) => countClearFrames(phrase) >= MIN_PHRASE_CLEAR_FRAME_COUNT)
+  const speechRuns = groupRuns(syllableRuns, MAX_PHRASE_GAP_FRAME_COUNT)
+    .filter((phrase) => countClearFrames(phrase) > 0)
     .filter((phrase) => phrase.some((run) => findPeakDb(frames, run) > peakDb - DISTANT_PHRASE_DB))
     .flat();
+  return countClearFrames(speechRuns) >= MIN_SPEECH_CLEAR_FRAME_COUNT ? speechRuns : [];
 }

@@ -73,6 +73,12 @@ it("keeps a 70 ms first word in the voiced span", () => {
   expectRange(analyzeSamples(samples).voicedSpan, 300, 1070);
 });
 
+it("finds the pause after a 70 ms first word", () => {
+  const samples = createRecording(300, createVowel(200, 0, [70, 2]), 400, WORD, 500);
+
+  expect(analyzeSamples(samples).pauses).toHaveLength(1);
+});
+
 it("leaves a tap before the speech out of the speech span", () => {
   const samples = createRecording(300, createTap(250), 350, WORD, 500);
 
