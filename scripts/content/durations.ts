@@ -20,8 +20,9 @@ const NUCLEAR_VOWEL_SCALE = 1.2;
 const FINAL_NUCLEAR_VOWEL_MS = { surprised: 260, other: 200 };
 const MAXIMUM_FINAL_NUCLEAR_VOWEL_SCALE = 1.8;
 
-/** A closure after a pause is inaudible and would only lengthen the pause. */
-const PHRASE_INITIAL_CLOSURE_MS = 20;
+/** A longer run of these consonants would measure as a pause. */
+const MAXIMUM_QUIET_RUN_MS = 150;
+const QUIET_FRICATIVES = ["f", "v", "T", "D", "h"];
 
 /** Each class's share of a change in its word's length. A long closure would measure as a pause. */
 const ELASTICITY: Record<PhoneClass, number> = {
@@ -55,9 +56,28 @@ function createSilence(symbol: string, durationMs: number): Segment {
   return { phones: [{ symbol, stateDurations }], token: null };
 }
 
+/** Skips the entry states, because no speech precedes them. */
+function createLeadingSilence(symbol: string): Segment {
+  const exitFrames = 2;
+  const stateDurations = [0, 0, 0, LEADING_SILENCE_MS / ENGINE_FRAME_MS - exitFrames, exitFrames];
+  return { phones: [{ symbol, stateDurations }], token: null };
+}
+
 function isLastVowelOfPhrase(phones: EnginePhone[], vowelIndex: number): boolean {
   const classes = phones.slice(vowelIndex + 1).map((phone) => getPhoneClass(phone.symbol));
   return !classes.slice(0, classes.indexOf("pause")).includes("vowel");
+}
+
+function isQuietPhone({ symbol }: EnginePhone): boolean {
+  return (
+    ["closure", "release"].includes(getPhoneClass(symbol)) || QUIET_FRICATIVES.includes(symbol)
+  );
+}
+
+function measureQuietRunMs(phones: EnginePhone[], index: number): number {
+  const start = phones.findLastIndex((phone, other) => other < index && !isQuietPhone(phone)) + 1;
+  const end = phones.findIndex((phone, other) => other > index && !isQuietPhone(phone));
+  return countFrames(phones.slice(start, end)) * ENGINE_FRAME_MS;
 }
 
 function computePhoneScale(
@@ -74,8 +94,8 @@ function computePhoneScale(
     const minimumMs = FINAL_NUCLEAR_VOWEL_MS[pattern === "surprised" ? "surprised" : "other"];
     return clamp(minimumMs / durationMs, scale, MAXIMUM_FINAL_NUCLEAR_VOWEL_SCALE);
   }
-  if (phoneClass === "closure" && getPhoneClass(phones[index - 1].symbol) === "pause") {
-    return PHRASE_INITIAL_CLOSURE_MS / durationMs;
+  if (isQuietPhone(phones[index])) {
+    return Math.min(1, MAXIMUM_QUIET_RUN_MS / measureQuietRunMs(phones, index));
   }
   return phoneClass === "vowel" || phoneClass === "sonorant" ? SONORANT_SCALE : 1;
 }
@@ -105,7 +125,7 @@ export function buildSegments(
     return followsPause ? [createSilence(pauseSymbol, PAUSE_MS), segment] : [segment];
   });
   return [
-    createSilence(pauseSymbol, LEADING_SILENCE_MS),
+    createLeadingSilence(pauseSymbol),
     ...speech,
     createSilence(pauseSymbol, TRAILING_SILENCE_MS),
   ];

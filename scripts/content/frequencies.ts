@@ -14,7 +14,7 @@ const BASE_FREQUENCY_HZ: Record<Accent, number> = { us: 158, uk: 165 };
 
 /** Comfortably above the app's threshold for a lively voice. */
 const MINIMUM_DEVIATION_SEMITONES = 2.7;
-const HEAD_RAISES_SEMITONES = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4];
+const EMPHASIS_STEPS_SEMITONES = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 4.5, 5];
 const DECLINATION_SEMITONES_PER_PHRASE = 0.6;
 
 /** The last pitch of a phrase is held for this long, through its final consonants. */
@@ -62,12 +62,7 @@ function measurePhrases({ tokens, stateDurations, frames, timeScale }: TimedClip
   });
 }
 
-function buildContour(
-  clip: TimedClip,
-  pattern: Pattern,
-  seed: string,
-  headRaiseSemitones: number,
-): number[] {
+function buildContour(clip: TimedClip, pattern: Pattern, seed: string, emphasis: number): number[] {
   const draw = createRandomSequence(seed);
   const semitones: (number | null)[] = clip.frames.map(() => null);
   const setTarget = (timeMs: number, value: number): void => {
@@ -78,7 +73,7 @@ function buildContour(
   measurePhrases(clip).forEach((phrase, phraseIndex, phrases) => {
     const tune = phraseIndex === phrases.length - 1 ? pattern : "continuation";
     const declination = DECLINATION_SEMITONES_PER_PHRASE * phraseIndex;
-    const targets = buildPitchTargets(phrase, tune, headRaiseSemitones - declination, draw);
+    const targets = buildPitchTargets(phrase, tune, emphasis - declination, draw);
     for (const target of targets) setTarget(target.timeMs, target.semitones);
     setTarget(phrase.endMs + BOUNDARY_HOLD_MS, targets[targets.length - 1].semitones);
   });
@@ -87,16 +82,17 @@ function buildContour(
 }
 
 /**
- * Raises the first accent until the contour is lively. Widening the whole range instead would make
+ * Emphasizes the accents until the contour is lively. Widening the whole range instead would make
  * a long yes/no question rise as far as a surprised one.
  */
 function buildLivelyContour(clip: TimedClip, pattern: Pattern, seed: string): number[] {
-  const contours = HEAD_RAISES_SEMITONES.map((raise) => buildContour(clip, pattern, seed, raise));
-  const isLively = (contour: number[]): boolean => {
+  let contour: number[] = [];
+  for (const emphasis of EMPHASIS_STEPS_SEMITONES) {
+    contour = buildContour(clip, pattern, seed, emphasis);
     const trackable = contour.filter((_, index) => isTrackableFrame(clip.frames[index]));
-    return computeStandardDeviation(trackable) >= MINIMUM_DEVIATION_SEMITONES;
-  };
-  return contours.find(isLively) ?? contours[contours.length - 1];
+    if (computeStandardDeviation(trackable) >= MINIMUM_DEVIATION_SEMITONES) break;
+  }
+  return contour;
 }
 
 /** Returns the fast pitch movements that the engine's model gives each phone, in semitones. */

@@ -15,7 +15,7 @@ function convertToAmplitude(decibels: number): number {
 /** Returns the RMS amplitude of the speech in `samples`. */
 export function measureSpeechLevel(samples: number[]): number {
   const blockPowers: number[] = [];
-  for (let start = 0; start < samples.length; start += BLOCK_SAMPLE_COUNT) {
+  for (let start = 0; start + BLOCK_SAMPLE_COUNT <= samples.length; start += BLOCK_SAMPLE_COUNT) {
     const block = samples.slice(start, start + BLOCK_SAMPLE_COUNT);
     blockPowers.push(computeMean(block.map((sample) => sample ** 2)));
   }

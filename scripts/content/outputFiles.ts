@@ -32,7 +32,7 @@ function formatLevelContent({ sentences, lessons }: LevelContent): string {
   return `{"sentences":[\n${formatRecords(sentences)}\n],"lessons":[\n${formatRecords(lessons)}\n]}\n`;
 }
 
-function formatClipAssets(sentences: Sentence[]): string {
+export function formatClipAssets(sentences: Sentence[]): string {
   const formatRequire = (path: string): string => `require("${relative(OUTPUT_DIRECTORY, path)}")`;
   const entries = sentences.map(
     (sentence) => `  "${sentence.id}": {

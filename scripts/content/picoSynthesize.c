@@ -72,8 +72,10 @@ static void override_item(Item *item, Overrides *unread) {
   } else if (item->type == PICODATA_ITEM_FRAME_PAR && *unread->frequencies) {
     uint16_t log_f0 = lround(log(read_number(&unread->frequencies)) * LOG_F0_SCALE);
     int is_voiced = read_uint16(item->payload + FRAME_F0_OFFSET) != 0;
-    if (is_voiced) write_uint16(item->payload + FRAME_F0_OFFSET, log_f0);
-    write_uint16(item->payload + FRAME_UNRECTIFIED_F0_OFFSET, log_f0);
+    if (is_voiced) {
+      write_uint16(item->payload + FRAME_F0_OFFSET, log_f0);
+      write_uint16(item->payload + FRAME_UNRECTIFIED_F0_OFFSET, log_f0);
+    }
   }
 }
 

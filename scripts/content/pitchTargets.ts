@@ -54,6 +54,9 @@ const DOWNSTEP_RATIO: Range = [0.68, 0.84];
 const LOWEST_PRENUCLEAR_PEAK = 2.2;
 const LOWEST_VALLEY = -0.5;
 
+/** The fractions of the emphasis by which valleys sink and a nuclear peak rises. */
+const EMPHASIS_SHARES = { valley: 0.5, nuclearPeak: 0.25 };
+
 /** Positions within the accented vowel, as fractions of its length. */
 const PRENUCLEAR_PEAK_POSITION: Range = [0.6, 1];
 const NUCLEAR_PEAK_POSITION: Range = [0.12, 0.3];
@@ -63,14 +66,22 @@ const NUCLEAR_TROUGH_POSITION: Range = [0.18, 0.35];
 const SAG_SEMITONES_PER_SECOND = 18;
 const MAXIMUM_SAG: Range = [3.2, 4.4];
 
+/** A fall steps up from just before its syllable, which makes the focus word stand out. */
+const NUCLEAR_STEP_UP: Range = [2.6, 3.8];
+const NUCLEAR_ONSET_LEAD_MS = 20;
+
 /** A pitch tracker rejects steeper glides. */
 const MAXIMUM_FALL_SEMITONES_PER_SECOND = 38;
 
 /** A tail, the speech after the nuclear vowel, changes slope this long after it starts. */
-const ELBOW_DELAY_MS = 90;
+const ELBOW_DELAY_MS = 60;
+
+/** The part of the whole movement that is complete at the elbow. */
+const ELBOW_FRACTION = 0.36;
 
 /** A long tail keeps part of the movement for this final stretch, on which the ending is judged. */
-const FINAL_MOVEMENT_MS = 400;
+const FINAL_MOVEMENT_MS = 340;
+const FINAL_MOVEMENT_START_FRACTION = 0.44;
 
 /** The movement ends this early, because the voice fades in the last frames. */
 const FINAL_TARGET_LEAD_MS = 36;
@@ -79,97 +90,93 @@ function getVowelTime({ vowelStartMs, vowelEndMs }: AccentTiming, position: numb
   return vowelStartMs + position * (vowelEndMs - vowelStartMs);
 }
 
-/** Returns the low target at an accented syllable's onset, given the preceding target. */
-function buildValley(previous: PitchTarget, timeMs: number, draw: DrawNumber): PitchTarget {
-  const sag = (SAG_SEMITONES_PER_SECOND * (timeMs - previous.timeMs)) / 1000;
-  const semitones = previous.semitones - Math.min(sag, draw(...MAXIMUM_SAG));
-  return { timeMs, semitones: Math.max(LOWEST_VALLEY, semitones) };
-}
-
-function buildHead(phrase: PhraseTiming, firstPeak: number, draw: DrawNumber): PitchTarget[] {
+function buildHead(
+  phrase: PhraseTiming,
+  shape: TuneShape,
+  emphasis: number,
+  draw: DrawNumber,
+): PitchTarget[] {
   const startsAccented = (phrase.prenuclearAccents[0] ?? phrase.nucleus).onsetMs === phrase.startMs;
-  const targets = [{ timeMs: phrase.startMs, semitones: startsAccented ? 1 : draw(...PREHEAD) }];
-  let peak = firstPeak;
+  let previous = { timeMs: phrase.startMs, semitones: startsAccented ? 1 : draw(...PREHEAD) };
+  let peak = draw(...shape.headPeak) + emphasis;
+  const lowestValley = LOWEST_VALLEY - emphasis * EMPHASIS_SHARES.valley;
+  const targets = [previous];
   for (const accent of phrase.prenuclearAccents) {
-    targets.push(buildValley(targets[targets.length - 1], accent.onsetMs, draw), {
-      timeMs: getVowelTime(accent, draw(...PRENUCLEAR_PEAK_POSITION)),
-      semitones: peak,
-    });
+    const sag = Math.min(
+      (SAG_SEMITONES_PER_SECOND * (accent.onsetMs - previous.timeMs)) / 1000,
+      draw(...MAXIMUM_SAG) + emphasis * EMPHASIS_SHARES.valley,
+    );
+    const valley = {
+      timeMs: accent.onsetMs,
+      semitones: Math.max(lowestValley, previous.semitones - sag),
+    };
+    previous = { timeMs: getVowelTime(accent, draw(...PRENUCLEAR_PEAK_POSITION)), semitones: peak };
+    targets.push(valley, previous);
     peak = Math.max(LOWEST_PRENUCLEAR_PEAK, peak * draw(...DOWNSTEP_RATIO));
   }
   return targets;
 }
 
-/** Moves from `nucleus` to `boundary`, passing the given fractions of the way in a long tail. */
-function buildTail(
-  phrase: PhraseTiming,
-  nucleus: number,
-  boundary: number,
-  fractions: { elbow: number; finalMovement: number },
-): PitchTarget[] {
-  const getPitch = (fraction: number): number => nucleus + fraction * (boundary - nucleus);
+/** Moves from `nucleus` to `boundary`: directly in a short tail, by a gentler middle in a long one. */
+function buildTail(phrase: PhraseTiming, nucleus: PitchTarget, boundary: number): PitchTarget[] {
+  const endMs = phrase.endMs - FINAL_TARGET_LEAD_MS;
+  const createTarget = (timeMs: number, fraction: number): PitchTarget => ({
+    timeMs,
+    semitones: nucleus.semitones + fraction * (boundary - nucleus.semitones),
+  });
   const elbowMs = phrase.nucleus.vowelEndMs + ELBOW_DELAY_MS;
-  const tailMs = phrase.endMs - elbowMs;
-  const targets: PitchTarget[] = [];
-  if (tailMs > ELBOW_DELAY_MS) {
-    targets.push({ timeMs: elbowMs, semitones: getPitch(fractions.elbow) });
-  }
-  if (tailMs > FINAL_MOVEMENT_MS) {
-    const timeMs = phrase.endMs - FINAL_MOVEMENT_MS;
-    targets.push({ timeMs, semitones: getPitch(fractions.finalMovement) });
-  }
-  return [...targets, { timeMs: phrase.endMs - FINAL_TARGET_LEAD_MS, semitones: boundary }];
+  const finalMovementStartMs = endMs - FINAL_MOVEMENT_MS;
+  if (finalMovementStartMs <= elbowMs) return [nucleus, createTarget(endMs, 1)];
+  return [
+    nucleus,
+    createTarget(elbowMs, ELBOW_FRACTION),
+    createTarget(finalMovementStartMs, FINAL_MOVEMENT_START_FRACTION),
+    createTarget(endMs, 1),
+  ];
 }
 
 function buildFall(
   phrase: PhraseTiming,
   shape: TuneShape,
-  previous: PitchTarget,
+  emphasis: number,
   draw: DrawNumber,
 ): PitchTarget[] {
-  const peak = draw(...shape.nucleus);
-  const peakMs = getVowelTime(phrase.nucleus, draw(...NUCLEAR_PEAK_POSITION));
-  const maximumFall = (MAXIMUM_FALL_SEMITONES_PER_SECOND * (phrase.endMs - peakMs)) / 1000;
-  const boundary = Math.max(draw(...shape.boundary), peak - maximumFall);
-  const valley = buildValley(previous, phrase.nucleus.onsetMs, draw);
-  return [
-    { ...valley, semitones: Math.max(valley.semitones, peak - 3) },
-    { timeMs: peakMs, semitones: peak },
-    ...buildTail(phrase, peak, boundary, { elbow: 0.42, finalMovement: 0.48 }),
-  ];
+  const peak = {
+    timeMs: getVowelTime(phrase.nucleus, draw(...NUCLEAR_PEAK_POSITION)),
+    semitones: draw(...shape.nucleus) + emphasis * EMPHASIS_SHARES.nuclearPeak,
+  };
+  const maximumFall = (MAXIMUM_FALL_SEMITONES_PER_SECOND * (phrase.endMs - peak.timeMs)) / 1000;
+  const boundary = Math.max(draw(...shape.boundary), peak.semitones - maximumFall);
+  const onset = {
+    timeMs: phrase.nucleus.onsetMs - NUCLEAR_ONSET_LEAD_MS,
+    semitones: peak.semitones - draw(...NUCLEAR_STEP_UP) - emphasis * EMPHASIS_SHARES.valley,
+  };
+  return [onset, ...buildTail(phrase, peak, boundary)];
 }
 
-function buildRise(phrase: PhraseTiming, tune: Tune, draw: DrawNumber): PitchTarget[] {
-  const shape = TUNE_SHAPES[tune];
-  const trough = draw(...shape.nucleus);
-  const troughMs = getVowelTime(phrase.nucleus, draw(...NUCLEAR_TROUGH_POSITION));
-  const fractions =
-    tune === "continuation"
-      ? { elbow: 0.2, finalMovement: 0.3 }
-      : { elbow: 0.45, finalMovement: 0.52 };
-  return [
-    { timeMs: phrase.nucleus.onsetMs, semitones: trough + 1 },
-    { timeMs: troughMs, semitones: trough },
-    ...buildTail(phrase, trough, draw(...shape.boundary), fractions),
-  ];
+function buildRise(phrase: PhraseTiming, shape: TuneShape, draw: DrawNumber): PitchTarget[] {
+  const trough = {
+    timeMs: getVowelTime(phrase.nucleus, draw(...NUCLEAR_TROUGH_POSITION)),
+    semitones: draw(...shape.nucleus),
+  };
+  const onset = { timeMs: phrase.nucleus.onsetMs, semitones: trough.semitones + 1 };
+  return [onset, ...buildTail(phrase, trough, draw(...shape.boundary))];
 }
 
 /**
- * Returns a phrase's targets in time order. `draw` varies their heights and timing, and
- * `headRaiseSemitones` is added to the first peak.
+ * Returns a phrase's targets. `draw` varies their heights and timing. `emphasis` raises the first
+ * peak by that many semitones and widens the other accents, but leaves the boundary as it is.
  */
 export function buildPitchTargets(
   phrase: PhraseTiming,
   tune: Tune,
-  headRaiseSemitones: number,
+  emphasis: number,
   draw: DrawNumber,
 ): PitchTarget[] {
   const shape = TUNE_SHAPES[tune];
-  const firstPeak = draw(...shape.headPeak) + headRaiseSemitones;
-  const head = buildHead(phrase, firstPeak, draw);
   const falls = shape.boundary[0] < shape.nucleus[0];
-  const ending = falls
-    ? buildFall(phrase, shape, head[head.length - 1], draw)
-    : buildRise(phrase, tune, draw);
-  return [...head, ...ending];
+  return [
+    ...buildHead(phrase, shape, emphasis, draw),
+    ...(falls ? buildFall(phrase, shape, emphasis, draw) : buildRise(phrase, shape, draw)),
+  ];
 }

@@ -9,8 +9,8 @@ import type {
 } from "@/domain/content";
 import { getSentenceTopic } from "@/domain/content";
 
-import { CLIP_ASSET_LOADERS, CONTENT_LOADERS } from "./levelLoaders";
 import sampleTexts from "./generated/sampleTexts.json";
+import { CLIP_ASSET_LOADERS, CONTENT_LOADERS } from "./levelLoaders";
 
 export function getLessons(level: Level, section: Section): Lesson[] {
   return CONTENT_LOADERS[level]().lessons.filter((lesson) => lesson.section === section);
