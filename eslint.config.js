@@ -27,13 +27,12 @@ module.exports = defineConfig([
   expoConfig,
   prettierConfig,
   {
-    settings: { "import/resolver": { typescript: true } },
+    settings: { "import/resolver": { typescript: true }, "import/internal-regex": "^@/" },
     rules: {
       "import/order": [
         "error",
         {
           groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
-          pathGroups: [{ pattern: "@/**", group: "internal" }],
           "newlines-between": "always",
           alphabetize: { order: "asc", caseInsensitive: true },
         },

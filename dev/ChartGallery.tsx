@@ -1,3 +1,9 @@
+import { useFonts } from "expo-font";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
+
+import { TextProvider } from "@/components/app-shell/TextProvider";
 import { PitchChart } from "@/components/charts/PitchChart";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
@@ -8,10 +14,6 @@ import type { Playback } from "@/hooks/usePlayback";
 import { colors } from "@/theme/colors";
 import { fontAssets } from "@/theme/fonts";
 import { spacing } from "@/theme/layout";
-import { useFonts } from "expo-font";
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
-import { useSharedValue } from "react-native-reanimated";
 
 /** The chart of every sentence of `level`, at the width that it has in Practice. */
 export function ChartGallery({ level }: { level: Level }): ReactNode {
@@ -26,14 +28,16 @@ export function ChartGallery({ level }: { level: Level }): ReactNode {
   };
   if (!areFontsLoaded) return null;
   return (
-    <ScrollView style={styles.gallery} contentContainerStyle={[screenStyles.column, styles.list]}>
-      {getLevelSentences(level).map((sentence) => (
-        <Card key={sentence.id} testID="gallery-chart">
-          <AppText variant="caption">{`${sentence.id} ${sentence.text}`}</AppText>
-          <PitchChart sentence={sentence} playback={idlePlayback} />
-        </Card>
-      ))}
-    </ScrollView>
+    <TextProvider language="en">
+      <ScrollView style={styles.gallery} contentContainerStyle={[screenStyles.column, styles.list]}>
+        {getLevelSentences(level).map((sentence) => (
+          <Card key={sentence.id} testID="gallery-chart">
+            <AppText variant="caption">{`${sentence.id} ${sentence.text}`}</AppText>
+            <PitchChart sentence={sentence} playback={idlePlayback} />
+          </Card>
+        ))}
+      </ScrollView>
+    </TextProvider>
   );
 }
 

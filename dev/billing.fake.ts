@@ -1,10 +1,11 @@
-import { entitlementSchema, PLAN_IDS, type Entitlement, type PlanId } from "@/domain/entitlement";
-import { BillingError, type Billing, type BillingErrorCode } from "@/services/billing";
-import type { KeyValueStore } from "@/storage/keyValueStore";
 import type { Duration } from "date-fns";
 import { add } from "date-fns/add";
 import { isFuture } from "date-fns/isFuture";
 import { openURL } from "expo-linking";
+
+import { entitlementSchema, PLAN_IDS, type Entitlement, type PlanId } from "@/domain/entitlement";
+import { BillingError, type Billing, type BillingErrorCode } from "@/services/billing";
+import type { KeyValueStore } from "@/storage/keyValueStore";
 
 /** With "timeout", the call never settles. */
 export type BillingOutcome = "success" | "timeout" | BillingErrorCode;

@@ -1,3 +1,4 @@
+import { Asset } from "expo-asset";
 
 import { SAMPLE_RATE_HZ } from "@/analysis/constants";
 import {
@@ -6,7 +7,6 @@ import {
   type SoundListener,
 } from "@/services/createPlaybackService";
 import type { PlaybackService } from "@/services/playback";
-import { Asset } from "expo-asset";
 
 function startClip(audioAsset: number, listener: SoundListener): Sound {
   const audio = new Audio(Asset.fromModule(audioAsset).uri);

@@ -1,10 +1,11 @@
-import { App } from "@/App";
-import { createPhoneMicrophone } from "@/services/phone/phoneMicrophone";
-import { createPhonePlayback } from "@/services/phone/phonePlayback";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { registerRootComponent } from "expo";
 import { useEffect, useState, type ReactNode } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
+
+import { App } from "@/App";
+import { createPhoneMicrophone } from "@/services/phone/phoneMicrophone";
+import { createPhonePlayback } from "@/services/phone/phonePlayback";
 
 import { createBrowserMicrophone } from "./browserMicrophone";
 import { createBrowserPlayback } from "./browserPlayback";

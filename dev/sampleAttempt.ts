@@ -1,5 +1,6 @@
-import type { Attempt } from "@/domain/progress";
 import { v4 as createUuid } from "uuid";
+
+import type { Attempt } from "@/domain/progress";
 
 /** A correct, lively yes/no attempt with a new id, unless `overrides` says otherwise. */
 export function createSampleAttempt(overrides: Partial<Attempt> = {}): Attempt {

@@ -1,6 +1,7 @@
+import { z } from "zod";
+
 import { levelSchema } from "@/domain/content";
 import { GRADE_SYSTEMS, LANGUAGES } from "@/domain/settings";
-import { z } from "zod";
 
 import { HISTORY_NAMES } from "./seedHistory";
 import { VOICE_NAMES } from "./voices";

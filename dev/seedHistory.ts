@@ -1,3 +1,7 @@
+import { addMinutes } from "date-fns/addMinutes";
+import { startOfToday } from "date-fns/startOfToday";
+import { subDays } from "date-fns/subDays";
+
 import { LIVELY_THRESHOLD_SEMITONES } from "@/analysis/constants";
 import { getLessons, getLessonSentences } from "@/data/course";
 import type { Lesson, Sentence } from "@/domain/content";
@@ -8,9 +12,6 @@ import { createDefaultSettings, type Settings } from "@/domain/settings";
 import { AppStore } from "@/storage/appStore";
 import { SETTINGS_KEY } from "@/storage/keys";
 import type { KeyValueStore } from "@/storage/keyValueStore";
-import { addMinutes } from "date-fns/addMinutes";
-import { startOfToday } from "date-fns/startOfToday";
-import { subDays } from "date-fns/subDays";
 
 export const HISTORY_NAMES = ["one", "gaps", "month", "year", "weakSpot", "twoDays"] as const;
 export type HistoryName = (typeof HISTORY_NAMES)[number];

@@ -5,9 +5,11 @@ import { ErrorBoundary } from "react-error-boundary";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ErrorScreen } from "@/components/app-shell/ErrorScreen";
-import { LanguageSynchronizer } from "@/components/app-shell/LanguageSynchronizer";
+import { TextProvider } from "@/components/app-shell/TextProvider";
 import { AppDataProvider } from "@/hooks/AppDataProvider";
+import { getDeviceSettings } from "@/hooks/deviceSettings";
 import { ServicesContext, type Services } from "@/hooks/useServices";
+import { useSettings } from "@/hooks/useSettings";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { fontAssets } from "@/theme/fonts";
 
@@ -19,17 +21,33 @@ export function App({ services }: { services: Services }): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ServicesContext value={services}>
-        <AppDataProvider renderLoadError={(retry) => <ErrorScreen cause="load" onRetry={retry} />}>
-          <LanguageSynchronizer />
-          <ErrorBoundary
-            fallbackRender={({ resetErrorBoundary }) => (
-              <ErrorScreen cause="render" onRetry={resetErrorBoundary} />
-            )}
-          >
-            {(areFontsLoaded || fontError !== null) && <RootNavigator />}
-          </ErrorBoundary>
+        <AppDataProvider renderLoadError={renderLoadError}>
+          {(areFontsLoaded || fontError !== null) && <LoadedApp />}
         </AppDataProvider>
       </ServicesContext>
     </SafeAreaProvider>
+  );
+}
+
+function renderLoadError(retry: () => void): ReactElement {
+  return (
+    <TextProvider language={getDeviceSettings().explLang}>
+      <ErrorScreen cause="load" onRetry={retry} />
+    </TextProvider>
+  );
+}
+
+function LoadedApp(): ReactElement {
+  const { explLang } = useSettings();
+  return (
+    <TextProvider language={explLang}>
+      <ErrorBoundary
+        fallbackRender={({ resetErrorBoundary }) => (
+          <ErrorScreen cause="render" onRetry={resetErrorBoundary} />
+        )}
+      >
+        <RootNavigator />
+      </ErrorBoundary>
+    </TextProvider>
   );
 }

@@ -1,11 +1,10 @@
 import { QueryClient, QueryClientProvider, useQuery } from "@tanstack/react-query";
-import { getLocales } from "expo-localization";
 import { type ReactNode, useEffect, useState } from "react";
 import { AppState } from "react-native";
 
-import { createDefaultSettings } from "@/domain/settings";
 import { AppStore } from "@/storage/appStore";
 
+import { getDeviceSettings } from "./deviceSettings";
 import { AppStoreContext, useAppStore } from "./useAppStore";
 import { useRefreshEntitlement } from "./useEntitlement";
 import { useServices } from "./useServices";
@@ -40,7 +39,7 @@ function AppStoreLoader({ renderLoadError, children }: AppDataProviderProps): Re
   const { keyValueStore } = useServices();
   const storeQuery = useQuery({
     queryKey: ["appStore"],
-    queryFn: () => AppStore.open(keyValueStore, createDefaultSettings(getLocales()[0])),
+    queryFn: () => AppStore.open(keyValueStore, getDeviceSettings()),
     // The store holds unsaved writes, so no invalidation may replace it.
     staleTime: "static",
   });

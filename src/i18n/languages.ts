@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from "@/domain/settings";
+import type { Language } from "@/domain/settings";
 
 /** BCP 47 tags, which i18next, Intl and screen readers require. */
 export const LANGUAGE_TAGS: Record<Language, string> = {
@@ -21,7 +21,3 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   es: "Español",
   fr: "Français",
 };
-
-export function getLanguageForTag(tag: string): Language {
-  return LANGUAGES.find((language) => LANGUAGE_TAGS[language] === tag) ?? "en";
-}

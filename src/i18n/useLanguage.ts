@@ -1,13 +1,14 @@
-import { useTranslation } from "react-i18next";
+import { createContext, useContext } from "react";
 
 import type { Language } from "@/domain/settings";
 
-import { getLanguageForTag, LANGUAGE_TAGS } from "./languages";
+import { LANGUAGE_TAGS } from "./languages";
+
+export const LanguageContext = createContext<Language>("en");
 
 /** The language in which the interface is currently shown. */
 export function useLanguage(): Language {
-  const { i18n } = useTranslation();
-  return getLanguageForTag(i18n.language);
+  return useContext(LanguageContext);
 }
 
 /** The BCP 47 tag of `language`, which defaults to the interface's. */

@@ -41,6 +41,15 @@ export const NUNITO_FAMILY_BY_WEIGHT = {
 /** Nunito has no glyphs for these languages. */
 const SYSTEM_FONT_LANGUAGES: Language[] = ["zhHant", "zhHans", "ja", "ko"];
 
+/** Their square glyphs look larger than Latin letters, so headings in them are set smaller. */
+const SYSTEM_FONT_HEADING_SCALE = 0.9;
+
+export function getFontSize(fontSize: number, language: Language): number {
+  const isSystemFontHeading =
+    SYSTEM_FONT_LANGUAGES.includes(language) && fontSize > textVariants.body.fontSize;
+  return isSystemFontHeading ? fontSize * SYSTEM_FONT_HEADING_SCALE : fontSize;
+}
+
 type FontStyle = { fontFamily: string } | { fontWeight: "500" | "700" };
 
 export function getFontStyle(weight: FontWeight, language: Language): FontStyle {

@@ -72,7 +72,7 @@ function LabelHighlight({
 const styles = StyleSheet.create({
   label: { position: "absolute", height: WORD_LABELS_HEIGHT, justifyContent: "center" },
   // The margin absorbs pixel rounding, which would otherwise truncate a label that just fits.
-  text: { marginHorizontal: -spacing.xxs },
+  text: { maxWidth: "200%", marginHorizontal: -spacing.xxs },
   highlight: {
     position: "absolute",
     top: 0,

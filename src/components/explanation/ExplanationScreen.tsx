@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { SentenceExample } from "@/components/charts/SentenceExample";
 import { AppText } from "@/components/ui/AppText";
@@ -12,6 +12,7 @@ import { getExampleSentence } from "@/data/course";
 import { useSettings } from "@/hooks/useSettings";
 import type { RootScreenProps } from "@/navigation/routes";
 import { colors, topicColors } from "@/theme/colors";
+import { useFontScale } from "@/theme/fontScale";
 import { spacing } from "@/theme/layout";
 import { MAXIMUM_TITLE_FONT_SCALE } from "@/theme/typography";
 
@@ -23,7 +24,7 @@ const MINIMUM_TITLE_WIDTH = 200;
 export function ExplanationScreen({ route }: RootScreenProps<"Explanation">): ReactElement {
   const { topic } = route.params;
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { level } = useSettings();
   return (
     <Screen header={<ScreenHeader />}>

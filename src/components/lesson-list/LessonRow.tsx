@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
@@ -20,6 +20,7 @@ import { useLessonResults, useUnfinishedLesson } from "@/hooks/useProgress";
 import { useRootNavigation } from "@/navigation/routes";
 import { useOpenLesson } from "@/navigation/useOpenLesson";
 import { colors, topicColors } from "@/theme/colors";
+import { useFontScale } from "@/theme/fontScale";
 import { sizes, spacing } from "@/theme/layout";
 import { MAXIMUM_ROW_LAYOUT_FONT_SCALE } from "@/theme/typography";
 
@@ -42,7 +43,7 @@ function describeLesson(lesson: Lesson, t: TFunction): { title: string; subtitle
 
 export function LessonRow({ lesson }: { lesson: Lesson }): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const navigation = useRootNavigation();
   const openLesson = useOpenLesson();
   const { isPremium } = useEntitlement();
@@ -86,8 +87,8 @@ export function LessonRow({ lesson }: { lesson: Lesson }): ReactElement {
             )}
           </View>
           {bestScore && <StarCount {...bestScore} />}
-          {isLocked && <Icon name="lock" color={colors.secondaryText} size={sizes.iconSmall} />}
         </View>
+        {isLocked && <Icon name="lock" color={colors.secondaryText} size={sizes.iconSmall} />}
       </Touchable>
       {topic !== "mixed" && (
         <IconButton

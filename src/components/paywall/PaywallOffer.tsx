@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { Mascot } from "@/components/ui/Mascot";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useIsShortWindow } from "@/components/ui/useIsShortWindow";
 import type { PlanId } from "@/domain/entitlement";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { classifyBillingError, usePlans, type BillingTransaction } from "@/hooks/useBilling";
@@ -37,6 +38,7 @@ export function PaywallOffer({
 }: BillingTransaction): ReactElement {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const { runAfterGate, gateSheet } = useParentalGate();
   const plansQuery = usePlans();
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>();
@@ -113,11 +115,11 @@ export function PaywallOffer({
     >
       <View style={styles.heading}>
         {hasFullLayout && <Mascot size={MASCOT_SIZE} />}
-        <AppText role="heading" variant="title" align="center">
+        <AppText role="heading" variant={hasFullLayout ? "title" : "subtitle"} align="center">
           {t("paywall.title")}
         </AppText>
       </View>
-      <BenefitList />
+      {!isShortWindow && <BenefitList />}
       {plans ? (
         <PlanList
           plans={plans}
@@ -128,6 +130,8 @@ export function PaywallOffer({
       ) : (
         <PlanListSkeleton />
       )}
+      {/* On the smallest phones, the plans come first so that all three are in view. */}
+      {isShortWindow && <BenefitList />}
       {!areTermsPinned && <RenewalTerms plan={selectedPlan} />}
       {!hasFullLayout && <LegalLinks isDisabled={isPending} />}
       {gateSheet}

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { PitchChart } from "@/components/charts/PitchChart";
 import { AppText } from "@/components/ui/AppText";
@@ -16,8 +16,9 @@ import { radii, spacing } from "@/theme/layout";
 import { PauseTimeline } from "./PauseTimeline";
 import { useIsShortScreen } from "./useIsShortScreen";
 
-/** The card grows with the screen up to this height. */
-const MAXIMUM_CARD_HEIGHT = 350;
+/** The card grows into free space, up to a height that suits a phone or a tablet. */
+const MAXIMUM_CARD_HEIGHT = { phone: 350, tablet: 560 };
+const MINIMUM_TABLET_HEIGHT = 1000;
 
 interface ChartCardProps {
   sentence: Sentence;
@@ -35,10 +36,12 @@ export function ChartCard({
   const { t } = useTranslation();
   const { accent } = useSettings();
   const isShortScreen = useIsShortScreen();
+  const { height } = useWindowDimensions();
+  const maxHeight = MAXIMUM_CARD_HEIGHT[height < MINIMUM_TABLET_HEIGHT ? "phone" : "tablet"];
   const liveCapture = state.status === "capturing" ? state.liveCapture : undefined;
   const rhythm = state.status === "scored" ? state.attempt.score.rhythm : null;
   return (
-    <Card style={[styles.card, isShortScreen && styles.compactCard]}>
+    <Card style={[styles.card, isShortScreen && styles.compactCard, { maxHeight }]}>
       <View style={styles.legend}>
         <LegendEntry
           label={t("chart.model")}
@@ -94,7 +97,6 @@ function LegendEntry({ label, color }: { label: string; color: string }): ReactE
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    maxHeight: MAXIMUM_CARD_HEIGHT,
     paddingVertical: spacing.md,
     gap: spacing.xs,
   },

@@ -74,7 +74,7 @@ export function SentencePractice({
   );
 
   const { scrollViewRef, onStatusLayout } = useOutcomeScroll(
-    state.status === "scored" || state.status === "failed",
+    state.status === "scored" || state.status === "failed" || playback.hasFailed,
   );
 
   const controlProps = { sentence, playback, attempt, onNext };

@@ -22,9 +22,11 @@ export function SettingPickerScreen({
       header={<ScreenHeader title={t(`settings.names.${setting}`)} />}
       footer={<Button label={t("settings.done")} onPress={() => navigation.goBack()} />}
     >
-      <AppText color={colors.secondaryText}>{t(`settings.descriptions.${setting}`)}</AppText>
       <SettingOptions setting={setting} />
       {setting === "gradeSystem" && <LevelNamesPreview />}
+      <AppText variant="secondary" color={colors.secondaryText}>
+        {t(`settings.descriptions.${setting}`)}
+      </AppText>
     </Screen>
   );
 }

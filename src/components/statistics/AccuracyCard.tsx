@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
@@ -9,6 +9,7 @@ import { TopicBadge } from "@/components/ui/TopicBadge";
 import { PATTERNS, type Pattern } from "@/domain/content";
 import { ACCURACY_ATTEMPT_COUNT, type PatternAccuracy } from "@/domain/statistics";
 import { colors, topicColors } from "@/theme/colors";
+import { useFontScale } from "@/theme/fontScale";
 import { spacing } from "@/theme/layout";
 
 export const PATTERN_BADGE_SIZE = 36;
@@ -44,7 +45,7 @@ interface AccuracyRowProps {
 
 function AccuracyRow({ pattern, accuracy }: AccuracyRowProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const patternName = t(`topics.${pattern}`);
   const percent = accuracy === null ? null : Math.round(accuracy * 100);
   const label =

@@ -1,17 +1,13 @@
 import type { ReactElement } from "react";
-import {
-  StyleSheet,
-  Text,
-  useWindowDimensions,
-  type TextProps,
-  type TextStyle,
-} from "react-native";
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native";
 
 import type { Language } from "@/domain/settings";
 import { LANGUAGE_TAGS } from "@/i18n/languages";
 import { useLanguage } from "@/i18n/useLanguage";
 import { colors } from "@/theme/colors";
+import { useFontScale } from "@/theme/fontScale";
 import {
+  getFontSize,
   getFontStyle,
   MAXIMUM_FONT_SCALE,
   textVariants,
@@ -42,7 +38,7 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const interfaceLanguage = useLanguage();
   const textLanguage = language ?? interfaceLanguage;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const {
     weight: variantWeight,
     fontSize,
@@ -60,7 +56,7 @@ export function AppText({
         fontStyle,
         { color, textAlign: align },
         style,
-        { fontSize: fontSize * scale, lineHeight: lineHeight * scale },
+        { fontSize: getFontSize(fontSize, textLanguage) * scale, lineHeight: lineHeight * scale },
       ]}
       {...textProps}
     />

@@ -1,6 +1,7 @@
 import { Children, type ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
+import { useFontScale } from "@/theme/fontScale";
 import { spacing } from "@/theme/layout";
 import { MAXIMUM_ROW_LAYOUT_FONT_SCALE } from "@/theme/typography";
 
@@ -15,7 +16,7 @@ export function TileGrid({
   children,
   ...viewProps
 }: TileGridProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const cellStyle = fontScale > MAXIMUM_ROW_LAYOUT_FONT_SCALE ? styles.fullCell : styles.halfCell;
   return (
     <View style={[styles.grid, { gap }, style]} {...viewProps}>
