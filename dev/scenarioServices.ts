@@ -37,10 +37,10 @@ function createFailingPlayback(): PlaybackService {
 }
 
 function createScenarioStore(name: Scenario["storage"], store: KeyValueStore): KeyValueStore {
-  const reject = (): Promise<never> =>
+  const rejectCall = (): Promise<never> =>
     Promise.reject(new Error(`Storage rejects this call in the scenario storage=${name}`));
-  if (name === "writeFailure") return { ...store, multiSet: reject, multiRemove: reject };
-  if (name === "readFailure") return { ...store, getAllKeys: reject, multiGet: reject };
+  if (name === "writeFailure") return { ...store, multiSet: rejectCall, multiRemove: rejectCall };
+  if (name === "readFailure") return { ...store, getAllKeys: rejectCall, multiGet: rejectCall };
   return store;
 }
 

@@ -8,10 +8,10 @@ import type { Lesson, Sentence } from "@/domain/content";
 import { evaluateLessonCompletion } from "@/domain/lessonCompletion";
 import { formatLocalDate } from "@/domain/localDate";
 import type { LessonProgress, SentenceResult } from "@/domain/progress";
-import { createDefaultSettings, type Settings } from "@/domain/settings";
 import { AppStore } from "@/storage/appStore";
-import { SETTINGS_KEY } from "@/storage/keys";
 import type { KeyValueStore } from "@/storage/keyValueStore";
+
+import { BASE_SETTINGS } from "./seedSettings";
 
 export const HISTORY_NAMES = ["one", "gaps", "month", "year", "weakSpot", "twoDays"] as const;
 export type HistoryName = (typeof HISTORY_NAMES)[number];
@@ -25,30 +25,6 @@ interface PracticeSession {
   /** From 0 to 1. */
   accuracy: number;
   meanLivelinessSemitones: number;
-}
-
-const BASE_SETTINGS: Settings = {
-  ...createDefaultSettings({ languageTag: "en", regionCode: null }),
-  onboarded: true,
-};
-
-/** Holds the last argument of `seedSettings`. Reset data removes it with the app's own keys. */
-const SEEDED_SETTINGS_KEY = `${SETTINGS_KEY}:seed`;
-
-/**
- * Applies `settings` over the stored ones, or over English defaults with Setup completed. A repeated
- * call with the same `settings` does nothing, so a reload keeps changes made in the app.
- */
-export async function seedSettings(
-  keyValueStore: KeyValueStore,
-  settings: Partial<Settings>,
-): Promise<void> {
-  const [[, previousSeed]] = await keyValueStore.multiGet([SEEDED_SETTINGS_KEY]);
-  if (previousSeed === JSON.stringify(settings)) return;
-  const store = await AppStore.open(keyValueStore, BASE_SETTINGS);
-  store.updateSettings(settings);
-  await store.flushWrites();
-  await keyValueStore.multiSet([[SEEDED_SETTINGS_KEY, JSON.stringify(settings)]]);
 }
 
 /** Writes a history that is dated relative to today, unless the store already has attempts. */
@@ -95,11 +71,11 @@ function createSession(daysAgo: number, lesson: Lesson): PracticeSession {
 /** One session a day, cycling through `lessons`, with rising accuracy and liveliness. */
 function createImprovingSessions(daysAgoList: number[], lessons: Lesson[]): PracticeSession[] {
   return daysAgoList.map((daysAgo, index) => {
-    const elapsedShare = index / (daysAgoList.length - 1);
+    const elapsedFraction = index / (daysAgoList.length - 1);
     return {
       ...createSession(daysAgo, lessons[index % lessons.length]),
-      accuracy: 0.68 + 0.27 * elapsedShare,
-      meanLivelinessSemitones: 1.4 + 1.4 * elapsedShare + 0.2 * Math.sin(daysAgo * 1.7),
+      accuracy: 0.68 + 0.27 * elapsedFraction,
+      meanLivelinessSemitones: 1.4 + 1.4 * elapsedFraction + 0.2 * Math.sin(daysAgo * 1.7),
     };
   });
 }

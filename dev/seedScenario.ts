@@ -3,7 +3,8 @@ import type { KeyValueStore } from "@/storage/keyValueStore";
 
 import { createFakeBilling } from "./billing.fake";
 import type { Scenario } from "./scenario";
-import { seedHistory, seedSettings } from "./seedHistory";
+import { seedHistory } from "./seedHistory";
+import { seedSettings } from "./seedSettings";
 
 /** Writes the data that `scenario` asks for. A reload keeps whatever was done in the app since. */
 export async function seedScenario(

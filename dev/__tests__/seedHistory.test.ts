@@ -4,7 +4,8 @@ import { openStore, readAllValues } from "@/storage/__tests__/storageFixtures";
 import { readStatistics } from "@/storage/attemptQueries";
 
 import { createMemoryKeyValueStore } from "../memoryKeyValueStore";
-import { HISTORY_NAMES, type HistoryName, seedHistory, seedSettings } from "../seedHistory";
+import { HISTORY_NAMES, type HistoryName, seedHistory } from "../seedHistory";
+import { seedSettings } from "../seedSettings";
 
 async function readSeededStatistics(name: HistoryName): Promise<Statistics> {
   const keyValueStore = createMemoryKeyValueStore();

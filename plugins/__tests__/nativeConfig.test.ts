@@ -90,7 +90,7 @@ describe("Android", () => {
     expect(application.activity[0].$["android:screenOrientation"]).toBe("portrait");
   });
 
-  it("has room for twice the size of 50,000 attempts of 500 bytes", () => {
+  it("sets a database limit of twice the size of 50,000 attempts of 500 bytes", () => {
     const { value } = android.gradleProperties.find(
       ({ key }) => key === "AsyncStorage_db_size_in_MB",
     );

@@ -1,8 +1,8 @@
 import { Platform } from "react-native";
 
-import { press } from "./renderApp";
+import { pressControl } from "./renderApp";
 
 /** React Navigation gives a tab the role "button" on iOS. */
 export async function openTab(name: string): Promise<void> {
-  await press(name, Platform.OS === "ios" ? "button" : "tab");
+  await pressControl(name, Platform.OS === "ios" ? "button" : "tab");
 }

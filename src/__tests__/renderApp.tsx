@@ -7,7 +7,8 @@ import { createFakeBilling } from "../../dev/billing.fake";
 import { createMemoryKeyValueStore } from "../../dev/memoryKeyValueStore";
 import { createFakeMicrophone } from "../../dev/microphone.fake";
 import { createFakePlayback } from "../../dev/playback.fake";
-import { seedHistory, seedSettings } from "../../dev/seedHistory";
+import { seedHistory } from "../../dev/seedHistory";
+import { seedSettings } from "../../dev/seedSettings";
 
 const appStateListeners = new Set();
 
@@ -36,7 +37,7 @@ export function countAppStateListeners() {
 }
 
 /** Presses the control and lets half a second pass, as between two deliberate taps. */
-export async function press(name, role = "button") {
+export async function pressControl(name, role = "button") {
   fireEvent.press(await screen.findByRole(role, { name }));
   await advanceTime();
   await advanceTime(500);

@@ -34,7 +34,7 @@ export const EXPECTED_ENDING_BY_PATTERN: Record<Pattern, ExpectedEnding> = {
 const timeRangeSchema = z.object({ startMs: z.int(), endMs: z.int() });
 
 /** Times are on the model timeline, whose origin is the normal clip's first voiced frame. */
-export const sentenceSchema = z.object({
+const sentenceSchema = z.object({
   id: z.string(),
   level: levelSchema,
   section: sectionSchema.exclude(["mixed"]),

@@ -1,4 +1,4 @@
-import { countProgressStars, type LessonProgress, type LessonResult } from "./progress";
+import { countProgressStars, hasAttempt, type LessonProgress, type LessonResult } from "./progress";
 import { isWeakSpotLesson } from "./weakSpotLesson";
 
 export interface LessonCompletion {
@@ -13,8 +13,8 @@ export function evaluateLessonCompletion(
   earlierResult: LessonResult | undefined,
   completedAt: Date,
 ): LessonCompletion {
-  const hasAttempt = Object.keys(progress.bestResults).length > 0;
-  if (!hasAttempt || isWeakSpotLesson(progress.lesson)) return { result: null, isNewBest: false };
+  if (!hasAttempt(progress) || isWeakSpotLesson(progress.lesson))
+    return { result: null, isNewBest: false };
   const starCount = countProgressStars(progress);
   return {
     result: {

@@ -12,13 +12,15 @@ export function getInitialProgress(
   return isSameLesson ? unfinishedLesson : { lesson, nextSentenceIndex: 0, bestResults: {} };
 }
 
-/** Moves the resume point past `sentenceIndex`, but never past the lesson's last sentence. */
-export function passSentence(progress: LessonProgress, sentenceIndex: number): LessonProgress {
-  const lastIndex = progress.lesson.sentenceIds.length - 1;
-  return { ...progress, nextSentenceIndex: Math.min(sentenceIndex + 1, lastIndex) };
+/** Moves the resume point past `sentenceIndex`. */
+export function advanceResumeIndex(
+  progress: LessonProgress,
+  sentenceIndex: number,
+): LessonProgress {
+  return { ...progress, nextSentenceIndex: sentenceIndex + 1 };
 }
 
-/** Passes the sentence and keeps its best result. Of two with equal stars, the later is kept. */
+/** Advances past the sentence and keeps its best result. Of two with equal stars, the later is kept. */
 export function recordSentenceResult(
   progress: LessonProgress,
   sentenceIndex: number,
@@ -29,7 +31,7 @@ export function recordSentenceResult(
   const bestResult =
     previousResult && previousResult.stars > result.stars ? previousResult : result;
   return {
-    ...passSentence(progress, sentenceIndex),
+    ...advanceResumeIndex(progress, sentenceIndex),
     bestResults: { ...progress.bestResults, [sentenceId]: bestResult },
   };
 }

@@ -18,7 +18,7 @@ export type ContinueTarget =
   | { kind: "firstRun"; lesson: Lesson }
   | { kind: "next"; lesson: Lesson }
   /** `lesson` is the open lesson with the lowest share of its stars, here and for "allDone". */
-  | { kind: "freeLessonsDone"; lesson: Lesson; lockedLesson: Lesson }
+  | { kind: "freeLessonsDone"; lesson: Lesson }
   | { kind: "allDone"; lesson: Lesson };
 
 export interface ContinueTargetInput {
@@ -43,12 +43,12 @@ export function selectContinueTarget(input: ContinueTargetInput): ContinueTarget
     return { kind: isFirstRun ? "firstRun" : "next", lesson: nextLesson };
   }
 
-  const getStarShare = (lesson: Lesson): number =>
+  const getStarRatio = (lesson: Lesson): number =>
     lessonResults[lesson.id].bestStars / getMaximumLessonStars(lesson);
-  const [weakestLesson] = levelLessons
+  const [lowestScoringLesson] = levelLessons
     .filter(isOpen)
-    .sort((first, second) => getStarShare(first) - getStarShare(second));
+    .sort((first, second) => getStarRatio(first) - getStarRatio(second));
   return remainingLessons.length > 0
-    ? { kind: "freeLessonsDone", lesson: weakestLesson, lockedLesson: remainingLessons[0] }
-    : { kind: "allDone", lesson: weakestLesson };
+    ? { kind: "freeLessonsDone", lesson: lowestScoringLesson }
+    : { kind: "allDone", lesson: lowestScoringLesson };
 }

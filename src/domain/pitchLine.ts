@@ -2,6 +2,7 @@ import { FRAME_HOP_MS } from "@/analysis/constants";
 import type { PitchContour, TimeRange, UtteranceAnalysis } from "@/analysis/types";
 
 import type { Sentence } from "./content";
+import type { RhythmAttempt } from "./pauseMarks";
 import type { RhythmScore } from "./rhythmScoring";
 import { createTimeAlignment, type TimeAlignment } from "./timeAlignment";
 
@@ -34,6 +35,8 @@ export interface PitchLine {
 export interface AlignedAttempt {
   line: PitchLine;
   alignTime: TimeAlignment;
+  /** Null for an Intonation sentence. */
+  rhythm: RhythmScore | null;
   /** Length of the reading's voiced span before alignment. */
   durationMs: number;
 }
@@ -111,6 +114,12 @@ export function createLiveLine(contour: PitchContour, sentence: Sentence): Pitch
   );
 }
 
+export function isRhythmAttempt(
+  attempt: AlignedAttempt,
+): attempt is AlignedAttempt & RhythmAttempt {
+  return attempt.rhythm !== null;
+}
+
 /** `analysis` must contain speech. */
 export function alignAttempt(
   analysis: UtteranceAnalysis,
@@ -127,6 +136,7 @@ export function alignAttempt(
   return {
     line: createPitchLine(getVoicedPoints(contour, voicedSpan.startMs, alignTime), openPauses),
     alignTime,
+    rhythm,
     durationMs: voicedSpan.endMs - voicedSpan.startMs,
   };
 }

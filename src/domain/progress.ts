@@ -3,7 +3,7 @@ import { z } from "zod";
 import { lessonSchema, patternSchema } from "./content";
 
 /** The scored outcome of one reading of a sentence. */
-export const sentenceResultSchema = z.object({
+const sentenceResultSchema = z.object({
   detectedEnding: z.enum(["rising", "falling", "level", "none"]),
   endingCorrect: z.boolean(),
   /** Standard deviation of the pitch, in semitones. */
@@ -35,7 +35,7 @@ export const lessonResultSchema = z.object({
 export type LessonResult = z.infer<typeof lessonResultSchema>;
 
 /** One pass through a lesson. It holds the whole lesson because Practise this builds its own. */
-export const lessonProgressSchema = z.object({
+const lessonProgressSchema = z.object({
   lesson: lessonSchema,
   /** Index of the sentence at which the lesson resumes. */
   nextSentenceIndex: z.int().min(0),
@@ -44,6 +44,19 @@ export const lessonProgressSchema = z.object({
 });
 export type LessonProgress = z.infer<typeof lessonProgressSchema>;
 
+export const unfinishedLessonSchema = lessonProgressSchema.refine(
+  (progress) => !isLessonFinished(progress),
+);
+
 export function countProgressStars(progress: LessonProgress): number {
   return Object.values(progress.bestResults).reduce((total, result) => total + result.stars, 0);
+}
+
+export function hasAttempt(progress: LessonProgress): boolean {
+  return Object.keys(progress.bestResults).length > 0;
+}
+
+/** True once the last sentence has been scored or skipped. */
+export function isLessonFinished(progress: LessonProgress): boolean {
+  return progress.nextSentenceIndex >= progress.lesson.sentenceIds.length;
 }

@@ -4,9 +4,9 @@ import type { Attempt } from "./progress";
 
 /** A pattern's accuracy covers at most this many of its latest attempts. */
 export const ACCURACY_ATTEMPT_COUNT = 50;
-export const WEAK_SPOT_ACCURACY_THRESHOLD = 0.6;
-export const WEAK_SPOT_MINIMUM_ATTEMPT_COUNT = 5;
-export const TREND_DAY_COUNT = 30;
+const WEAK_SPOT_ACCURACY_THRESHOLD = 0.6;
+const WEAK_SPOT_MINIMUM_ATTEMPT_COUNT = 5;
+const TREND_DAY_COUNT = 30;
 
 export interface PatternAccuracy {
   attemptCount: number;

@@ -2,7 +2,7 @@ import type { Lesson, Level, Pattern, Sentence } from "./content";
 import type { Attempt } from "./progress";
 import { selectAccuracyAttempts } from "./statistics";
 
-export const WEAK_SPOT_SENTENCE_COUNT = 8;
+const WEAK_SPOT_SENTENCE_COUNT = 8;
 
 const WEAK_SPOT_ID_PREFIX = "weak-spot-";
 

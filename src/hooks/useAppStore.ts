@@ -10,9 +10,9 @@ export function useAppStore(): AppStore {
   return store;
 }
 
-/** One field of the store's data. The component renders again only when that field changes. */
-export function useAppData<Field extends keyof AppData>(field: Field): AppData[Field] {
+/** `select` must return a primitive or a stored object. The component renders when that changes. */
+export function useAppData<Value>(select: (data: AppData) => Value): Value {
   const store = useAppStore();
   const subscribe = useCallback((listener: () => void) => store.subscribe(listener), [store]);
-  return useSyncExternalStore(subscribe, () => store.getData()[field]);
+  return useSyncExternalStore(subscribe, () => select(store.getData()));
 }

@@ -14,7 +14,7 @@ import {
   reduceAttempt,
   type AttemptState,
 } from "./attemptReducer";
-import { useOnLeave } from "./useOnLeave";
+import { useOnBlurOrBackground } from "./useOnBlurOrBackground";
 import type { Playback } from "./usePlayback";
 import { useServices } from "./useServices";
 
@@ -33,7 +33,7 @@ export interface AttemptControls {
   state: AttemptState;
   startCapture(): void;
   finishCapture(): void;
-  replay(): void;
+  replayAttempt(): void;
 }
 
 /** Captures and scores readings of one sentence. Only the latest reading's samples are kept. */
@@ -49,7 +49,7 @@ export function useAttempt({
   // React retains previous states, so the samples live in a ref that can really be cleared.
   const samplesRef = useRef<Float32Array | null>(null);
 
-  useOnLeave(
+  useOnBlurOrBackground(
     useCallback(() => {
       samplesRef.current = null;
       dispatch({ type: "samplesReleased" });
@@ -107,10 +107,10 @@ export function useAttempt({
     void captureRef.current.start(isScreenReaderEnabled ? SCREEN_READER_OPENING_DELAY_MS : 0);
   }
 
-  function replay(): void {
+  function replayAttempt(): void {
     const speechSpan = state.status === "scored" ? state.attempt.analysis.speechSpan : null;
     if (samplesRef.current && speechSpan) playback.playAttempt(samplesRef.current, speechSpan);
   }
 
-  return { state, startCapture, finishCapture: () => captureRef.current?.finish(), replay };
+  return { state, startCapture, finishCapture: () => captureRef.current?.finish(), replayAttempt };
 }

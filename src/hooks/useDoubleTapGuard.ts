@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-export const DOUBLE_TAP_INTERVAL_MS = 350;
+const DOUBLE_TAP_INTERVAL_MS = 350;
 
 /**
  * Returns true for `DOUBLE_TAP_INTERVAL_MS` after mount and after `mode` changes. A control that

@@ -11,7 +11,7 @@ const REFRESH_QUERY_KEY = ["entitlementRefresh"];
 
 /** The cached entitlement. `isPremium` turns false by itself when the grace period ends. */
 export function useEntitlement(): { entitlement: Entitlement | null; isPremium: boolean } {
-  const entitlement = useAppData("entitlement");
+  const entitlement = useAppData((data) => data.entitlement);
   const isPremium = useClockValue((now) => isPremiumActive(entitlement, now));
   return { entitlement, isPremium };
 }

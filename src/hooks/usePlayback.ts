@@ -7,7 +7,7 @@ import { getClipAsset } from "@/data/course";
 import { SLOW_TIME_SCALE, type Accent, type ClipSpeed, type Sentence } from "@/domain/content";
 import { PLAYBACK_PROGRESS_INTERVAL_MS, type PlaybackListener } from "@/services/playback";
 
-import { useOnLeave } from "./useOnLeave";
+import { useOnBlurOrBackground } from "./useOnBlurOrBackground";
 import { useServices } from "./useServices";
 
 /** Audio kept before and after the speech in a replay, so that no soft consonant is cut. */
@@ -40,7 +40,7 @@ export function usePlayback(): Playback {
     if (ownsSound.current) playback.stop();
     setStatus("idle");
   }, [playback]);
-  useOnLeave(stop);
+  useOnBlurOrBackground(stop);
 
   const beginSound = useCallback(
     (source: PlaybackSource, convertPosition: (audioMs: number) => number): PlaybackListener => {

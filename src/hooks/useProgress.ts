@@ -15,16 +15,21 @@ export interface ProgressActions {
   saveAttempt(lesson: Lesson, sentence: Sentence, result: SentenceResult): void;
   saveUnfinishedLesson(progress: LessonProgress): void;
   /** Keeps the lesson's best stars and clears the unfinished lesson. */
-  completeLesson(progress: LessonProgress): { isNewBest: boolean };
+  completeLesson(progress: LessonProgress): void;
 }
 
 /** The results by lesson id. */
 export function useLessonResults(): Record<string, LessonResult> {
-  return useAppData("lessonResults");
+  return useAppData((data) => data.lessonResults);
 }
 
 export function useUnfinishedLesson(): LessonProgress | null {
-  return useAppData("unfinishedLesson");
+  return useAppData((data) => data.unfinishedLesson);
+}
+
+/** Unlike `useUnfinishedLesson`, it does not render again for each attempt in that lesson. */
+export function useUnfinishedLessonId(): string | undefined {
+  return useAppData((data) => data.unfinishedLesson?.lesson.id);
 }
 
 /** The returned object and its functions keep their identity across renders. */
@@ -51,10 +56,9 @@ export function useProgressActions(): ProgressActions {
       },
       completeLesson(progress) {
         const earlierResult = store.getData().lessonResults[progress.lesson.id];
-        const { result, isNewBest } = evaluateLessonCompletion(progress, earlierResult, new Date());
+        const { result } = evaluateLessonCompletion(progress, earlierResult, new Date());
         if (result !== null) store.saveLessonResult(result);
         store.saveUnfinishedLesson(null);
-        return { isNewBest };
       },
     }),
     [store, queryClient],

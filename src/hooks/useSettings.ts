@@ -6,7 +6,7 @@ import { useAppData, useAppStore } from "./useAppStore";
 
 /** Before Setup, these are the defaults for the device's locale, with `onboarded` false. */
 export function useSettings(): Settings {
-  return useAppData("settings");
+  return useAppData((data) => data.settings);
 }
 
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {

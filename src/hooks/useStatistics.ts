@@ -5,13 +5,9 @@ import {
   useQuery,
   type UseQueryResult,
 } from "@tanstack/react-query";
-import { useCallback } from "react";
 
-import { getLevelSentences } from "@/data/course";
-import type { Lesson, Pattern } from "@/domain/content";
 import type { Statistics } from "@/domain/statistics";
-import { buildWeakSpotLesson } from "@/domain/weakSpotLesson";
-import { readPatternAttempts, readStatistics } from "@/storage/attemptQueries";
+import { readStatistics } from "@/storage/attemptQueries";
 
 import { useAppStore } from "./useAppStore";
 import { useToday } from "./useToday";
@@ -36,19 +32,4 @@ export function useStatistics(): UseQueryResult<Statistics> {
 export function invalidateStatistics(queryClient: QueryClient): void {
   void queryClient.cancelQueries({ queryKey: STATISTICS_QUERY_KEY });
   void queryClient.invalidateQueries({ queryKey: STATISTICS_QUERY_KEY });
-}
-
-/** Builds the Practise this lesson for a pattern at the current level. Never rejects. */
-export function useBuildWeakSpotLesson(): (pattern: Pattern) => Promise<Lesson> {
-  const store = useAppStore();
-  return useCallback(
-    async (pattern) => {
-      // The attempts only rank the sentences, so a failed read need not prevent the lesson.
-      const attempts = await readPatternAttempts(store, pattern).catch(() => []);
-      const { level } = store.getData().settings;
-      const levelSentences = getLevelSentences(level);
-      return buildWeakSpotLesson({ pattern, level, levelSentences, attempts });
-    },
-    [store],
-  );
 }

@@ -6,7 +6,7 @@ import { useAppData } from "./useAppStore";
 import { useToday } from "./useToday";
 
 export function useStreak(): Streak {
-  const practiceDates = useAppData("practiceDates");
+  const practiceDates = useAppData((data) => data.practiceDates);
   const today = useToday();
   return useMemo(() => computeStreak(practiceDates, today), [practiceDates, today]);
 }

@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 
+import type { LegalPage } from "@/components/legal/legalPages";
 import type { ExplanationTopic, Section } from "@/domain/content";
 import type { LessonProgress } from "@/domain/progress";
 
@@ -21,7 +22,7 @@ export type RootStackParamList = {
   Practice: { initialProgress: LessonProgress };
   LessonSummary: { progress: LessonProgress; isNewBest: boolean };
   SettingPicker: { setting: "gradeSystem" | "level" | "accent" | "explLang" };
-  LegalPage: { page: "privacy" | "terms" | "licences" };
+  LegalPage: { page: LegalPage };
   Paywall: undefined;
 };
 

@@ -1,8 +1,8 @@
 import { canOpenLesson } from "@/domain/access";
 import type { Lesson } from "@/domain/content";
 import { getInitialProgress } from "@/domain/lessonFlow";
+import { useAppStore } from "@/hooks/useAppStore";
 import { useEntitlement } from "@/hooks/useEntitlement";
-import { useUnfinishedLesson } from "@/hooks/useProgress";
 
 import { useRootNavigation } from "./routes";
 
@@ -15,14 +15,16 @@ export function useOpenLesson(
 ): (lesson: Lesson) => void {
   const navigation = useRootNavigation();
   const { isPremium } = useEntitlement();
-  const unfinishedLesson = useUnfinishedLesson();
+  const store = useAppStore();
 
   return (lesson) => {
     if (!canOpenLesson(lesson, isPremium)) {
       navigation.navigate("Paywall");
       return;
     }
-    const params = { initialProgress: getInitialProgress(lesson, unfinishedLesson) };
+    const params = {
+      initialProgress: getInitialProgress(lesson, store.getData().unfinishedLesson),
+    };
     if (action === "replace") navigation.replace("Practice", params);
     else navigation.navigate("Practice", params);
   };

@@ -49,9 +49,11 @@ export class AttemptCapture {
   async start(openingDelayMs: number): Promise<void> {
     try {
       if (!(await this.microphone.requestPermission())) return this.fail("permissionRefused");
-      if (openingDelayMs > 0) await sleep(openingDelayMs);
       if (AppState.currentState === "background") await sleep(FOREGROUND_DELAY_MS);
       if (AppState.currentState === "background") return this.fail("interrupted");
+      if (this.hasEnded) return;
+      this.observeBackgrounding();
+      if (openingDelayMs > 0) await sleep(openingDelayMs);
       if (!this.hasEnded) await this.openMicrophone();
     } catch {
       this.fail("microphoneFailed");
@@ -72,11 +74,14 @@ export class AttemptCapture {
     void this.microphone.stopCapture();
   }
 
-  private async openMicrophone(): Promise<void> {
-    // The permission dialog backgrounds the app on Android, so this subscription must follow it.
+  /** The permission dialog backgrounds the app on Android, so this must follow it. */
+  private observeBackgrounding(): void {
     this.appStateSubscription = AppState.addEventListener("change", (status) => {
       if (status === "background") this.fail("interrupted");
     });
+  }
+
+  private async openMicrophone(): Promise<void> {
     this.listener.onOpening();
     await this.microphone.startCapture({
       onSamples: (samples) => this.pushSamples(samples),

@@ -57,7 +57,10 @@ export function createPlaybackService(player: SoundPlayer): PlaybackService {
     releaseCurrentPlayback()?.onEnd();
   }
 
-  function play(startSound: (listener: SoundListener) => Sound, listener: PlaybackListener): void {
+  function playSound(
+    startSound: (listener: SoundListener) => Sound,
+    listener: PlaybackListener,
+  ): void {
     // A loop, because an `onEnd` callback may itself start a sound.
     while (currentPlayback !== null) stop();
 
@@ -100,9 +103,9 @@ export function createPlaybackService(player: SoundPlayer): PlaybackService {
 
   return {
     playClip: (audioAsset, listener) =>
-      play((soundListener) => player.startClip(audioAsset, soundListener), listener),
+      playSound((soundListener) => player.startClip(audioAsset, soundListener), listener),
     playSamples: (samples, listener) =>
-      play((soundListener) => player.startSamples(samples, soundListener), listener),
+      playSound((soundListener) => player.startSamples(samples, soundListener), listener),
     stop,
   };
 }

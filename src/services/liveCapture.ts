@@ -1,6 +1,6 @@
 import type { PitchContour } from "@/analysis/types";
 
-export const LEVEL_HISTORY_LENGTH = 7;
+const LEVEL_HISTORY_LENGTH = 7;
 
 export interface LiveSnapshot {
   /** The last `LEVEL_HISTORY_LENGTH` input levels, newest first. */

@@ -3,9 +3,9 @@ import { type Entitlement, entitlementSchema } from "@/domain/entitlement";
 import {
   type Attempt,
   type LessonProgress,
-  lessonProgressSchema,
   type LessonResult,
   lessonResultSchema,
+  unfinishedLessonSchema,
 } from "@/domain/progress";
 import { type Settings, settingsSchema } from "@/domain/settings";
 
@@ -128,7 +128,7 @@ export class AppStore {
     const [settings, lessonResults, unfinishedLesson, entitlement] = await Promise.all([
       this.recordStore.readRecord(SETTINGS_KEY, settingsSchema),
       this.recordStore.readRecords(lessonResultKeys, lessonResultSchema),
-      this.recordStore.readRecord(UNFINISHED_LESSON_KEY, lessonProgressSchema),
+      this.recordStore.readRecord(UNFINISHED_LESSON_KEY, unfinishedLessonSchema),
       this.recordStore.readRecord(ENTITLEMENT_KEY, entitlementSchema),
     ]);
     this.setData({

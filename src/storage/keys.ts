@@ -1,5 +1,5 @@
 /** Part of every key, so that one format can never overwrite the data of another. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Shared by the keys of every format version. */
 export const APP_KEY_PREFIX = "pitchlark:";

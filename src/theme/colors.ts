@@ -49,3 +49,5 @@ export const sectionColors: Record<Section, ColorSet> = {
   rhythm: topicColors.rhythm,
   mixed: topicColors.mixed,
 };
+
+export const DISABLED_OPACITY = 0.45;

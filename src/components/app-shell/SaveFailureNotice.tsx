@@ -6,7 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useIsSaveFailing } from "@/hooks/useSaveStatus";
+import { useIsSaveFailing } from "@/hooks/useIsSaveFailing";
 import { colors } from "@/theme/colors";
 import { spacing } from "@/theme/layout";
 

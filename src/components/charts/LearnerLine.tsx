@@ -74,9 +74,9 @@ export function SettledLine({ attempt, sentence, scale }: SettledLineProps): Rea
     Math.min(1, attempt.durationMs / sentence.modelDurationMs),
   );
   useEffect(() => horizontalScale.set(withTiming(1, SETTLE_TIMING)), [horizontalScale]);
-  const stretch = useAnimatedStyle(() => ({ transform: [{ scaleX: horizontalScale.get() }] }));
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: horizontalScale.get() }] }));
   return (
-    <Animated.View style={[styles.settling, stretch]}>
+    <Animated.View style={[styles.settling, scaleStyle]}>
       <LearnerStroke line={attempt.line} scale={scale} />
     </Animated.View>
   );

@@ -86,7 +86,7 @@ export function SentenceText({
 
 const styles = StyleSheet.create({
   row: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
-  // Without slack, Yoga's rounding error wraps the last word of a phrase that fits exactly.
+  // Without extra width, Yoga's rounding error wraps the last word of a phrase that fits exactly.
   phrase: { flexGrow: 0.05 },
   word: { flexDirection: "row" },
   underline: {

@@ -16,7 +16,7 @@ import {
   type Lesson,
 } from "@/domain/content";
 import { useEntitlement } from "@/hooks/useEntitlement";
-import { useLessonResults, useUnfinishedLesson } from "@/hooks/useProgress";
+import { useLessonResults, useUnfinishedLessonId } from "@/hooks/useProgress";
 import { useRootNavigation } from "@/navigation/routes";
 import { useOpenLesson } from "@/navigation/useOpenLesson";
 import { colors, topicColors } from "@/theme/colors";
@@ -48,13 +48,13 @@ export function LessonRow({ lesson }: { lesson: Lesson }): ReactElement {
   const openLesson = useOpenLesson();
   const { isPremium } = useEntitlement();
   const lessonResults = useLessonResults();
-  const unfinishedLesson = useUnfinishedLesson();
+  const unfinishedLessonId = useUnfinishedLessonId();
 
   const topic = getLessonTopic(lesson);
   const { title, subtitle } = describeLesson(lesson, t);
-  const hasRoomForBadge = fontScale <= MAXIMUM_ROW_LAYOUT_FONT_SCALE;
+  const isBadgeVisible = fontScale <= MAXIMUM_ROW_LAYOUT_FONT_SCALE;
   const isLocked = !canOpenLesson(lesson, isPremium);
-  const isInProgress = !isLocked && unfinishedLesson?.lesson.id === lesson.id;
+  const isInProgress = !isLocked && unfinishedLessonId === lesson.id;
   const bestScore =
     lesson.id in lessonResults
       ? { stars: lessonResults[lesson.id].bestStars, maximum: getMaximumLessonStars(lesson) }
@@ -73,7 +73,7 @@ export function LessonRow({ lesson }: { lesson: Lesson }): ReactElement {
         style={[styles.lesson, topic === "mixed" && styles.fullWidthLesson]}
         onPress={() => openLesson(lesson)}
       >
-        {hasRoomForBadge && <TopicBadge topic={topic} />}
+        {isBadgeVisible && <TopicBadge topic={topic} />}
         <View style={styles.content}>
           <View style={[styles.titles, { flexBasis: MINIMUM_TITLE_WIDTH * fontScale }]}>
             <AppText weight={800}>{title}</AppText>

@@ -13,10 +13,11 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Mascot } from "@/components/ui/Mascot";
 import { getMaximumLessonStars } from "@/domain/content";
-import { countProgressStars, type LessonProgress } from "@/domain/progress";
+import { countProgressStars, hasAttempt, type LessonProgress } from "@/domain/progress";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { colors, type ColorSet } from "@/theme/colors";
 import { radii, spacing } from "@/theme/layout";
+import { MAXIMUM_TITLE_FONT_SCALE } from "@/theme/typography";
 
 const MASCOT_SIZE = 104;
 const SPARKLE_FIELD_WIDTH = 288;
@@ -29,7 +30,7 @@ const SPARKLE_TRANSFORMS = [
   "translate(214 70) scale(0.55)",
   "translate(274 84) scale(1.2)",
 ];
-const BURST_TIMING = { duration: 600, easing: Easing.out(Easing.back(2)) };
+const SCALE_TIMING = { duration: 600, easing: Easing.out(Easing.back(2)) };
 
 interface SummaryBannerProps {
   progress: LessonProgress;
@@ -39,7 +40,7 @@ interface SummaryBannerProps {
 
 export function SummaryBanner({ progress, isNewBest, colorSet }: SummaryBannerProps): ReactElement {
   const { t } = useTranslation();
-  const hasAttempts = Object.keys(progress.bestResults).length > 0;
+  const hasAttempts = hasAttempt(progress);
   const total = {
     stars: countProgressStars(progress),
     maximum: getMaximumLessonStars(progress.lesson),
@@ -60,7 +61,7 @@ export function SummaryBanner({ progress, isNewBest, colorSet }: SummaryBannerPr
         variant="title"
         color={colors.inverseText}
         align="center"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAXIMUM_TITLE_FONT_SCALE}
       >
         {title}
       </AppText>
@@ -96,10 +97,10 @@ export function SummaryBanner({ progress, isNewBest, colorSet }: SummaryBannerPr
 
 function Sparkles(): ReactElement {
   const scale = useSharedValue(0.3);
-  useEffect(() => scale.set(withTiming(1, BURST_TIMING)), [scale]);
-  const burst = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  useEffect(() => scale.set(withTiming(1, SCALE_TIMING)), [scale]);
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
-    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, burst]}>
+    <Animated.View aria-hidden style={[StyleSheet.absoluteFill, scaleStyle]}>
       <Svg width={SPARKLE_FIELD_WIDTH} height={MASCOT_SIZE}>
         {SPARKLE_TRANSFORMS.map((transform) => (
           <Path key={transform} d={SPARKLE_PATH} transform={transform} fill={colors.star} />

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
-import { colors, primaryColors } from "@/theme/colors";
+import { colors, DISABLED_OPACITY, primaryColors } from "@/theme/colors";
 import { radii, sizes, spacing } from "@/theme/layout";
 
 const DIGIT_ROWS = [
@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   },
   digitKey: { backgroundColor: colors.surface },
   submitKey: { backgroundColor: primaryColors.base },
-  disabledKey: { opacity: 0.45 },
+  disabledKey: { opacity: DISABLED_OPACITY },
 });

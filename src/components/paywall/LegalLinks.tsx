@@ -6,14 +6,14 @@ import { Button } from "@/components/ui/Button";
 import { useRootNavigation } from "@/navigation/routes";
 import { spacing } from "@/theme/layout";
 
-const LEGAL_PAGES = ["terms", "privacy"] as const;
+const PAYWALL_LEGAL_PAGES = ["terms", "privacy"] as const;
 
 export function LegalLinks({ isDisabled }: { isDisabled: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   return (
     <View style={styles.links}>
-      {LEGAL_PAGES.map((page) => (
+      {PAYWALL_LEGAL_PAGES.map((page) => (
         <Button
           key={page}
           isCompact

@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { PLAN_IDS, type PlanId } from "@/domain/entitlement";
 import type { Plan } from "@/services/billing";
-import { colors, primaryColors } from "@/theme/colors";
+import { colors, DISABLED_OPACITY, primaryColors } from "@/theme/colors";
 import { radii, spacing } from "@/theme/layout";
 
 interface PlanListProps {
@@ -93,6 +93,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: primaryColors.base, backgroundColor: primaryColors.soft },
-  dimmed: { opacity: 0.45 },
+  dimmed: { opacity: DISABLED_OPACITY },
   text: { flex: 1 },
 });

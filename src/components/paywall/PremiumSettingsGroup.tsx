@@ -116,7 +116,7 @@ function ManageRow(): ReactElement {
   );
 }
 
-/** Settings stays mounted in its tab, where a notice would otherwise outlive its cause. */
+/** Settings stays mounted in its tab, where a notice would otherwise persist after blur. */
 function useClearOnBlur(clearNotice: () => void): void {
   useFocusEffect(useCallback(() => clearNotice, [clearNotice]));
 }

@@ -6,15 +6,16 @@ import { PitchChart } from "@/components/charts/PitchChart";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { getSentenceTopic, type Sentence } from "@/domain/content";
-import type { AlignedAttempt } from "@/domain/pitchLine";
+import { isRhythmAttempt, type AlignedAttempt } from "@/domain/pitchLine";
 import type { AttemptState } from "@/hooks/attemptReducer";
 import type { Playback } from "@/hooks/usePlayback";
 import { useSettings } from "@/hooks/useSettings";
 import { colors, topicColors } from "@/theme/colors";
 import { radii, spacing } from "@/theme/layout";
+import { MAXIMUM_CHART_FONT_SCALE } from "@/theme/typography";
 
 import { PauseTimeline } from "./PauseTimeline";
-import { useIsShortScreen } from "./useIsShortScreen";
+import { useIsCompactLayout } from "./useIsCompactLayout";
 
 /** The card grows into free space, up to a height that suits a phone or a tablet. */
 const MAXIMUM_CARD_HEIGHT = { phone: 350, tablet: 560 };
@@ -35,13 +36,12 @@ export function ChartCard({
 }: ChartCardProps): ReactElement {
   const { t } = useTranslation();
   const { accent } = useSettings();
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompactLayout();
   const { height } = useWindowDimensions();
   const maxHeight = MAXIMUM_CARD_HEIGHT[height < MINIMUM_TABLET_HEIGHT ? "phone" : "tablet"];
   const liveCapture = state.status === "capturing" ? state.liveCapture : undefined;
-  const rhythm = state.status === "scored" ? state.attempt.score.rhythm : null;
   return (
-    <Card style={[styles.card, isShortScreen && styles.compactCard, { maxHeight }]}>
+    <Card style={[styles.card, isCompact && styles.compactCard, { maxHeight }]}>
       <View style={styles.legend}>
         <LegendEntry
           label={t("chart.model")}
@@ -63,9 +63,7 @@ export function ChartCard({
       {sentence.section === "rhythm" && (
         <PauseTimeline
           sentence={sentence}
-          attempt={
-            rhythm && alignedAttempt ? { rhythm, alignTime: alignedAttempt.alignTime } : null
-          }
+          attempt={alignedAttempt && isRhythmAttempt(alignedAttempt) ? alignedAttempt : null}
         />
       )}
     </Card>
@@ -78,7 +76,7 @@ function LegendText({ text }: { text: string }): ReactElement {
       variant="caption"
       weight={800}
       color={colors.secondaryText}
-      maxFontSizeMultiplier={1.3}
+      maxFontSizeMultiplier={MAXIMUM_CHART_FONT_SCALE}
     >
       {text}
     </AppText>

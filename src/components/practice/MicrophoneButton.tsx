@@ -10,10 +10,10 @@ import { colors } from "@/theme/colors";
 import { radii, shadows, spacing } from "@/theme/layout";
 
 import { MAXIMUM_CONTROL_FONT_SCALE } from "./RoundButton";
-import { useIsShortScreen } from "./useIsShortScreen";
+import { useIsCompactLayout } from "./useIsCompactLayout";
 
 const DIAMETER = 104;
-const SHORT_SCREEN_DIAMETER = 72;
+const COMPACT_DIAMETER = 72;
 
 interface MicrophoneButtonProps {
   isCapturing: boolean;
@@ -30,7 +30,7 @@ export function MicrophoneButton({
   const { t } = useTranslation();
   // Retry is gone once capture starts, and a reader that lost its focus would speak into it.
   const buttonRef = useAccessibilityFocus(isCapturing);
-  const diameter = useIsShortScreen() ? SHORT_SCREEN_DIAMETER : DIAMETER;
+  const diameter = useIsCompactLayout() ? COMPACT_DIAMETER : DIAMETER;
   return (
     <Touchable
       aria-label={t(isCapturing ? "practice.done" : "practice.speakLabel")}

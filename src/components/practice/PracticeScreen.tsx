@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from "react";
 
 import { getLessonSentences } from "@/data/course";
-import { passSentence, recordSentenceResult } from "@/domain/lessonFlow";
-import type { LessonProgress, SentenceResult } from "@/domain/progress";
+import { evaluateLessonCompletion } from "@/domain/lessonCompletion";
+import { advanceResumeIndex, recordSentenceResult } from "@/domain/lessonFlow";
+import { isLessonFinished, type LessonProgress, type SentenceResult } from "@/domain/progress";
 import { useIsScreenReaderEnabled } from "@/hooks/useIsScreenReaderEnabled";
-import { useProgressActions } from "@/hooks/useProgress";
+import { useLessonResults, useProgressActions } from "@/hooks/useProgress";
 import type { RootScreenProps } from "@/navigation/routes";
 
 import { SentencePractice } from "./SentencePractice";
@@ -13,14 +14,17 @@ import { SentencePractice } from "./SentencePractice";
 export function PracticeScreen({ route, navigation }: RootScreenProps<"Practice">): ReactElement {
   const [progress, setProgress] = useState(route.params.initialProgress);
   const [sentenceIndex, setSentenceIndex] = useState(progress.nextSentenceIndex);
+  const [earlierResult] = useState(useLessonResults()[progress.lesson.id]);
   const { saveAttempt, saveUnfinishedLesson, completeLesson } = useProgressActions();
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const sentences = getLessonSentences(progress.lesson);
   const sentence = sentences[sentenceIndex];
 
+  /** The lesson's stars are stored with its last result, so closing before Next loses nothing. */
   function saveProgress(nextProgress: LessonProgress): void {
     setProgress(nextProgress);
-    saveUnfinishedLesson(nextProgress);
+    if (isLessonFinished(nextProgress)) completeLesson(nextProgress);
+    else saveUnfinishedLesson(nextProgress);
   }
 
   function saveResult(result: SentenceResult): void {
@@ -29,11 +33,14 @@ export function PracticeScreen({ route, navigation }: RootScreenProps<"Practice"
   }
 
   function advanceLesson(): void {
-    if (sentenceIndex < sentences.length - 1) {
-      saveProgress(passSentence(progress, sentenceIndex));
-      setSentenceIndex(sentenceIndex + 1);
-    } else if (navigation.isFocused()) {
-      navigation.replace("LessonSummary", { progress, ...completeLesson(progress) });
+    if (!navigation.isFocused()) return;
+    const nextProgress = advanceResumeIndex(progress, sentenceIndex);
+    saveProgress(nextProgress);
+    if (isLessonFinished(nextProgress)) {
+      const { isNewBest } = evaluateLessonCompletion(progress, earlierResult, new Date());
+      navigation.replace("LessonSummary", { progress, isNewBest });
+    } else {
+      setSentenceIndex(nextProgress.nextSentenceIndex);
     }
   }
 

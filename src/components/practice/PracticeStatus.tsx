@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import type { Sentence } from "@/domain/content";
-import type { AlignedAttempt } from "@/domain/pitchLine";
+import { isRhythmAttempt, type AlignedAttempt } from "@/domain/pitchLine";
 import type { AttemptState, ScoredAttempt } from "@/hooks/attemptReducer";
 import { colors } from "@/theme/colors";
 import { spacing } from "@/theme/layout";
@@ -81,24 +81,23 @@ function Result({
   attempt: { analysis, score },
   alignedAttempt,
 }: ResultProps): ReactElement {
-  if (score.rhythm) {
-    const rhythmAttempt = { rhythm: score.rhythm, alignTime: alignedAttempt.alignTime };
+  if (isRhythmAttempt(alignedAttempt)) {
     return (
       <RhythmResultCard
         sentence={sentence}
         analysis={analysis}
         result={score.result}
-        attempt={rhythmAttempt}
+        attempt={alignedAttempt}
       />
     );
   }
-  if (analysis.detectedEnding === "none") return <ProblemNotice problem="endingNotHeard" />;
+  if (score.result.detectedEnding === "none") return <ProblemNotice problem="endingNotHeard" />;
   return (
     <IntonationResultCard
       sentence={sentence}
       analysis={analysis}
       result={score.result}
-      ending={analysis.detectedEnding}
+      ending={score.result.detectedEnding}
     />
   );
 }

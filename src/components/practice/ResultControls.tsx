@@ -13,7 +13,7 @@ import { topicColors } from "@/theme/colors";
 import { sizes, spacing } from "@/theme/layout";
 
 import { RoundButton } from "./RoundButton";
-import { useIsShortScreen } from "./useIsShortScreen";
+import { useIsCompactLayout } from "./useIsCompactLayout";
 
 interface ResultControlsProps {
   sentence: Sentence;
@@ -34,7 +34,7 @@ export function ResultControls({
   onNext,
 }: ResultControlsProps): ReactElement {
   const { t } = useTranslation();
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompactLayout();
   const isGuarded = useDoubleTapGuard("result");
   const modelActions = useModelActions(sentence, playback);
   const replayAction = createPlaybackAction(
@@ -42,7 +42,7 @@ export function ResultControls({
     "account-voice",
     playback.activeSource === "attempt",
     {
-      play: attempt.replay,
+      play: attempt.replayAttempt,
       stop: playback.stop,
     },
   );
@@ -56,14 +56,14 @@ export function ResultControls({
     colorSet: topicColors[getSentenceTopic(sentence)],
     disabled: isGuarded,
     isDimmed: false,
-    style: [styles.mainButton, isShortScreen && styles.shortButton],
+    style: [styles.mainButton, isCompact && styles.shortButton],
   };
 
   return (
     <>
-      <View style={[styles.row, !isShortScreen && styles.roundRow]}>
+      <View style={[styles.row, !isCompact && styles.roundRow]}>
         {playbackActions.map((action) =>
-          isShortScreen ? (
+          isCompact ? (
             <Button
               key={action.label}
               isCompact

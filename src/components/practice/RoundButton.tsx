@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import type { IconName } from "@/components/ui/Icon";
 import { IconDisc } from "@/components/ui/IconDisc";
 import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
-import { colors } from "@/theme/colors";
+import { colors, DISABLED_OPACITY } from "@/theme/colors";
 import { sizes, spacing } from "@/theme/layout";
 
 /** The controls are pinned, so their labels must leave room for the content above. */
@@ -40,5 +40,5 @@ export function RoundButton({ label, icon, ...touchableProps }: RoundButtonProps
 
 const styles = StyleSheet.create({
   button: { flex: 1, alignItems: "center", gap: spacing.xs },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -9,9 +9,9 @@ import { useAccessibilityFocus } from "@/hooks/useAccessibilityFocus";
 import { colors } from "@/theme/colors";
 import { spacing } from "@/theme/layout";
 
-import { useIsShortScreen } from "./useIsShortScreen";
+import { useIsCompactLayout } from "./useIsCompactLayout";
 
-const SHORT_SCREEN_FONT_SCALE = 0.83;
+const COMPACT_FONT_SCALE = 0.83;
 
 function getFontSize(characterCount: number): number {
   if (characterCount <= 19) return 34;
@@ -30,12 +30,11 @@ export function SentenceHeading({ sentence, hasResult }: SentenceHeadingProps): 
   const { t } = useTranslation();
   // The button that opened this sentence is gone, so a screen reader starts again here.
   const sentenceRef = useAccessibilityFocus(true);
-  const isShortScreen = useIsShortScreen();
-  const fontSize =
-    getFontSize(sentence.text.length) * (isShortScreen ? SHORT_SCREEN_FONT_SCALE : 1);
+  const isCompact = useIsCompactLayout();
+  const fontSize = getFontSize(sentence.text.length) * (isCompact ? COMPACT_FONT_SCALE : 1);
   return (
-    <View style={[styles.heading, !isShortScreen && styles.spacious]}>
-      {!(isShortScreen && hasResult) && (
+    <View style={[styles.heading, !isCompact && styles.spacious]}>
+      {!(isCompact && hasResult) && (
         <SectionLabel color={colors.inverseText} align="center">
           {t(`practice.rule.${getSentenceTopic(sentence)}`)}
         </SectionLabel>
@@ -44,7 +43,7 @@ export function SentenceHeading({ sentence, hasResult }: SentenceHeadingProps): 
         ref={sentenceRef}
         sentence={sentence}
         fontSize={Math.round(fontSize)}
-        isCompact={isShortScreen}
+        isCompact={isCompact}
         color={colors.inverseText}
       />
     </View>

@@ -15,7 +15,7 @@ import { playHaptic } from "@/services/haptics";
 import { colors } from "@/theme/colors";
 import { radii, spacing } from "@/theme/layout";
 
-import { useIsShortScreen } from "./useIsShortScreen";
+import { useIsCompactLayout } from "./useIsCompactLayout";
 
 const STAR_SIZE = 22;
 const STAR_INTERVAL_MS = 220;
@@ -28,7 +28,7 @@ interface Star {
 
 export function StarChips({ stars }: { stars: Star[] }): ReactElement {
   const { t } = useTranslation();
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.chips}>
       {stars.map(({ name, isEarned }, index) => (
@@ -37,7 +37,7 @@ export function StarChips({ stars }: { stars: Star[] }): ReactElement {
           accessible
           role="img"
           aria-label={t(isEarned ? "stars.earned" : "stars.notEarned", { name })}
-          style={[styles.chip, isShortScreen && styles.compactChip, isEarned && styles.earnedChip]}
+          style={[styles.chip, isCompact && styles.compactChip, isEarned && styles.earnedChip]}
         >
           {isEarned ? (
             <EarnedStar delayMs={(index + 1) * STAR_INTERVAL_MS} />
@@ -65,9 +65,9 @@ function EarnedStar({ delayMs }: { delayMs: number }): ReactElement {
     const timer = setTimeout(() => playHaptic("star"), delayMs);
     return () => clearTimeout(timer);
   }, [delayMs, scale]);
-  const growth = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
   return (
-    <Animated.View style={growth}>
+    <Animated.View style={scaleStyle}>
       <Icon name="star" color={colors.star} size={STAR_SIZE} />
     </Animated.View>
   );

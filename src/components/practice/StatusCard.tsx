@@ -7,7 +7,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { colors } from "@/theme/colors";
 import { spacing } from "@/theme/layout";
 
-import { useIsShortScreen } from "./useIsShortScreen";
+import { useIsCompactLayout } from "./useIsCompactLayout";
 
 interface StatusCardProps extends PropsWithChildren {
   illustration: ReactNode;
@@ -28,14 +28,14 @@ export function StatusCard({
   extraAnnouncement = "",
   children,
 }: StatusCardProps): ReactElement {
-  const isShortScreen = useIsShortScreen();
+  const isCompact = useIsCompactLayout();
   useAnnouncement([title, message, extraAnnouncement].join("\n").trim());
   return (
-    <Card style={[styles.card, isShortScreen && styles.compactCard]}>
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
       <View accessible style={styles.summary}>
         {illustration}
         <View style={styles.text}>
-          <AppText variant={isShortScreen ? "button" : "heading"} weight={900}>
+          <AppText variant={isCompact ? "button" : "heading"} weight={900}>
             {title}
           </AppText>
           <AppText variant="secondary" weight={700} color={colors.secondaryText}>

@@ -29,7 +29,7 @@ export function AccuracyCard({ accuracies }: AccuracyCardProps): ReactElement {
         {t("statistics.accuracy.title")}
       </AppText>
       {PATTERNS.map((pattern) => (
-        <AccuracyRow key={pattern} pattern={pattern} accuracy={accuracies[pattern].accuracy} />
+        <AccuracyRow key={pattern} pattern={pattern} {...accuracies[pattern]} />
       ))}
       <AppText variant="label" weight={600} color={colors.secondaryText}>
         {t("statistics.accuracy.caption", { maximum: ACCURACY_ATTEMPT_COUNT })}
@@ -38,16 +38,21 @@ export function AccuracyCard({ accuracies }: AccuracyCardProps): ReactElement {
   );
 }
 
-interface AccuracyRowProps {
+interface AccuracyRowProps extends PatternAccuracy {
   pattern: Pattern;
-  accuracy: number | null;
 }
 
-function AccuracyRow({ pattern, accuracy }: AccuracyRowProps): ReactElement {
+function AccuracyRow({
+  pattern,
+  accuracy,
+  correctCount,
+  attemptCount,
+}: AccuracyRowProps): ReactElement {
   const { t } = useTranslation();
   const fontScale = useFontScale();
   const patternName = t(`topics.${pattern}`);
-  const percent = accuracy === null ? null : Math.round(accuracy * 100);
+  // Rounded down, so that a weak spot never shows the threshold's own 60%.
+  const percent = accuracy === null ? null : Math.floor((100 * correctCount) / attemptCount);
   const label =
     percent === null
       ? t("statistics.accuracy.notPractisedLabel", { pattern: patternName })

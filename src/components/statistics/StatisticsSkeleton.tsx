@@ -13,7 +13,7 @@ import { spacing } from "@/theme/layout";
 import { PATTERN_BADGE_SIZE } from "./AccuracyCard";
 import { StreakCard } from "./StreakCard";
 
-/** Shown while the attempts are read. The streak needs no read, so it is already real. */
+/** Shown while the attempts are read. The streak needs no read, so it is rendered with data. */
 export function StatisticsSkeleton(): ReactElement {
   const { t } = useTranslation();
   return (

@@ -19,7 +19,7 @@ export interface TrendLayout {
   thresholdY: number;
 }
 
-interface ChartSize {
+interface TrendPlotSize {
   width: number;
   height: number;
   /** The distance that every point keeps from each edge. */
@@ -28,7 +28,7 @@ interface ChartSize {
 
 export function computeTrendLayout(
   trend: readonly LivelinessTrendDay[],
-  { width, height, inset }: ChartSize,
+  { width, height, inset }: TrendPlotSize,
 ): TrendLayout {
   const dailyMeans = trend.flatMap((day) => day.meanLivelinessSemitones ?? []);
   const minimum = Math.min(LIVELY_THRESHOLD_SEMITONES - MINIMUM_ZONE_SEMITONES, ...dailyMeans);

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { colors, primaryColors, type ColorSet } from "@/theme/colors";
+import { colors, DISABLED_OPACITY, primaryColors, type ColorSet } from "@/theme/colors";
 import { radii, sizes, spacing } from "@/theme/layout";
 
 import { AppText } from "./AppText";
@@ -107,6 +107,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   compact: { minHeight: sizes.touchTarget, borderRadius: radii.medium, gap: spacing.xs },
-  dimmed: { opacity: 0.45 },
+  dimmed: { opacity: DISABLED_OPACITY },
   label: { flexShrink: 1 },
 });

@@ -22,11 +22,7 @@ export function IconButton({
   ...touchableProps
 }: IconButtonProps): ReactElement {
   return (
-    <Touchable
-      aria-label={label}
-      style={[styles.button, touchableProps.disabled && styles.disabled]}
-      {...touchableProps}
-    >
+    <Touchable aria-label={label} style={styles.button} {...touchableProps}>
       <Icon name={icon} color={color} size={ICON_SIZE} />
     </Touchable>
   );
@@ -39,5 +35,4 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  disabled: { opacity: 0.45 },
 });

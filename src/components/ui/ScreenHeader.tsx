@@ -12,15 +12,12 @@ interface ScreenHeaderProps {
   title?: string;
   /** "close" suits a screen that is presented over the learner's task. */
   dismissAction?: "back" | "close";
-  /** Replaces the default, which pops the screen. */
-  onDismiss?: () => void;
   trailing?: ReactNode;
 }
 
 export function ScreenHeader({
   title,
   dismissAction = "back",
-  onDismiss,
   trailing,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +27,7 @@ export function ScreenHeader({
       <IconButton
         icon={dismissAction === "back" ? "arrow-left" : "close"}
         label={t(`common.${dismissAction}`)}
-        onPress={onDismiss ?? (() => navigation.goBack())}
+        onPress={() => navigation.goBack()}
       />
       <View style={styles.title}>
         {title !== undefined && (

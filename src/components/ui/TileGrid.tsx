@@ -5,21 +5,12 @@ import { useFontScale } from "@/theme/fontScale";
 import { spacing } from "@/theme/layout";
 import { MAXIMUM_ROW_LAYOUT_FONT_SCALE } from "@/theme/typography";
 
-interface TileGridProps extends ViewProps {
-  gap?: number;
-}
-
 /** Two columns of tiles, or one column with large text. A tile with `flexGrow` fills its cell. */
-export function TileGrid({
-  gap = spacing.sm,
-  style,
-  children,
-  ...viewProps
-}: TileGridProps): ReactElement {
+export function TileGrid({ style, children, ...viewProps }: ViewProps): ReactElement {
   const fontScale = useFontScale();
   const cellStyle = fontScale > MAXIMUM_ROW_LAYOUT_FONT_SCALE ? styles.fullCell : styles.halfCell;
   return (
-    <View style={[styles.grid, { gap }, style]} {...viewProps}>
+    <View style={[styles.grid, style]} {...viewProps}>
       {Children.map(children, (tile) => (
         <View style={cellStyle}>{tile}</View>
       ))}
@@ -28,7 +19,7 @@ export function TileGrid({
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap" },
+  grid: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
   // The basis leaves room for the gap and is too wide for a third column.
   halfCell: { flexBasis: "40%", flexGrow: 1 },
   fullCell: { width: "100%" },

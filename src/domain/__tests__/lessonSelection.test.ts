@@ -95,13 +95,12 @@ describe("selectContinueTarget", () => {
     });
   });
 
-  it("names the first locked lesson when the free lessons are completed", () => {
+  it("offers a free lesson again when the free lessons are completed", () => {
     const lessonResults = createResults([firstLesson, secondLesson, rhythmLesson]);
 
     expect(selectTarget({ lessonResults })).toEqual({
       kind: "freeLessonsDone",
       lesson: rhythmLesson,
-      lockedLesson,
     });
   });
 

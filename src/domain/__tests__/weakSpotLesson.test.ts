@@ -38,7 +38,7 @@ describe("buildWeakSpotLesson", () => {
     expect(buildLesson([createAttempt("wh-1", true)]).sentenceIds).not.toContain("wh-1");
   });
 
-  it("fills up with correctly read sentences", () => {
+  it("pads with correctly read sentences", () => {
     const attempts = levelSentences.slice(1).map(({ id }) => createAttempt(id, true));
 
     expect(buildLesson(attempts).sentenceIds).toHaveLength(8);

@@ -8,8 +8,8 @@ import { openStore, STORAGE_ERROR } from "@/storage/__tests__/storageFixtures";
 
 import { createMemoryKeyValueStore } from "../../../dev/memoryKeyValueStore";
 import { useEntitlement } from "../useEntitlement";
+import { useIsSaveFailing } from "../useIsSaveFailing";
 import { useResetData } from "../useResetData";
-import { useIsSaveFailing } from "../useSaveStatus";
 import { useSettings, useUpdateSettings } from "../useSettings";
 import { advanceTime, changeAppState, createWrapper, renderAppDataHook } from "./renderAppData";
 

@@ -11,10 +11,12 @@ import { STORAGE_ERROR } from "@/storage/__tests__/storageFixtures";
 import type { KeyValueStore } from "@/storage/keyValueStore";
 
 import { createMemoryKeyValueStore } from "../../../dev/memoryKeyValueStore";
-import { seedHistory, seedSettings } from "../../../dev/seedHistory";
+import { seedHistory } from "../../../dev/seedHistory";
+import { seedSettings } from "../../../dev/seedSettings";
+import { useBuildWeakSpotLesson } from "../useBuildWeakSpotLesson";
 import { useProgressActions } from "../useProgress";
 import { useResetData } from "../useResetData";
-import { useBuildWeakSpotLesson, useStatistics } from "../useStatistics";
+import { useStatistics } from "../useStatistics";
 import { advanceTime, renderAppDataHook } from "./renderAppData";
 
 type Routes = { Statistics: undefined; Practice: undefined };

@@ -20,7 +20,7 @@ export type AddCleanup = (cleanup: () => unknown) => void;
 /** Resolves once the most recent holder has closed the session. */
 let lastClose = Promise.resolve();
 
-/** Waits for the previous holder, and resolves to the function that admits the next one. */
+/** Waits for the previous holder, and resolves to the function that releases the lock. */
 function acquireLock(): Promise<() => void> {
   const previousClose = lastClose;
   return new Promise((resolve) => {

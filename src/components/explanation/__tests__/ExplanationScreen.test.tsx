@@ -1,10 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTime, press, renderApp } from "@/__tests__/renderApp";
+import { advanceTime, pressControl, renderApp } from "@/__tests__/renderApp";
 
 async function openExplanation(sectionName, topicName) {
   const services = await renderApp();
-  await press(new RegExp(`^${sectionName}\\.`));
+  await pressControl(new RegExp(`^${sectionName}\\.`));
   fireEvent.press(screen.getAllByRole("button", { name: `How it works: ${topicName}` })[0]);
   await advanceTime();
   return services;
@@ -26,7 +26,7 @@ it.each([
 it("plays the example sentence", async () => {
   const { playback } = await openExplanation("Intonation", "Statements");
 
-  await press("Play model");
+  await pressControl("Play model");
 
   expect(playback.getCurrentSound()).not.toBeNull();
 });

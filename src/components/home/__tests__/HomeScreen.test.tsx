@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { press, renderApp } from "@/__tests__/renderApp";
+import { pressControl, renderApp } from "@/__tests__/renderApp";
 import { getLevelSentences, getLessons } from "@/data/course";
 import { sectionSchema } from "@/domain/content";
 import { getLessonResultKey } from "@/storage/keys";
@@ -23,7 +23,7 @@ describe("the Continue card", () => {
   it("opens the first sentence on the first run", async () => {
     await renderApp();
 
-    await press(/^Start here · Lesson 1/);
+    await pressControl(/^Start here · Lesson 1/);
 
     expect(screen.getByLabelText(getLevelSentences(1)[0].text)).toBeOnTheScreen();
   });
@@ -31,7 +31,7 @@ describe("the Continue card", () => {
   it("resumes an unfinished lesson at its next sentence", async () => {
     await renderApp({ history: "one" });
 
-    await press("Continue · Lesson 1. Yes/no questions. 1 of 6 sentences");
+    await pressControl("Continue · Lesson 1. Yes/no questions. 1 of 6 sentences");
 
     expect(screen.getByLabelText(getLevelSentences(1)[1].text)).toBeOnTheScreen();
   });
@@ -52,7 +52,7 @@ describe("the Continue card", () => {
 it("offers Premium after the free lessons", async () => {
   await renderApp({ history: "gaps" });
 
-  await press("See Premium");
+  await pressControl("See Premium");
 
   expect(screen.getByRole("button", { name: "Subscribe" })).toBeOnTheScreen();
 });
@@ -60,7 +60,7 @@ it("offers Premium after the free lessons", async () => {
 it("offers another level after the last lesson", async () => {
   await renderApp({ premium: true, keyValueStore: await createStoreWithLevelCompleted() });
 
-  await press("Change level");
+  await pressControl("Change level");
 
   expect(screen.getAllByRole("radio")).toHaveLength(6);
 });
@@ -74,7 +74,7 @@ it("shows the completed lessons of a section", async () => {
 it("opens Statistics from the streak badge", async () => {
   await renderApp({ history: "twoDays" });
 
-  await press("2 days in a row. Open Statistics");
+  await pressControl("2 days in a row. Open Statistics");
 
   expect(screen.getByRole("heading", { name: "Statistics" })).toBeOnTheScreen();
 });
@@ -82,9 +82,9 @@ it("opens Statistics from the streak badge", async () => {
 it("changes the level from the level chip", async () => {
   await renderApp();
 
-  await press("Level: Grade 1–2. Change level");
-  await press(/^Grade 5–6/, "radio");
-  await press("Done");
+  await pressControl("Level: Grade 1–2. Change level");
+  await pressControl(/^Grade 5–6/, "radio");
+  await pressControl("Done");
 
   expect(screen.getByRole("button", { name: "Rhythm & Tempo. 0 of 3 lessons" })).toBeOnTheScreen();
 });
@@ -92,7 +92,7 @@ it("changes the level from the level chip", async () => {
 it("opens the Paywall from the locked Mixed tile", async () => {
   await renderApp();
 
-  await press("Mixed lessons. Locked. Needs Premium");
+  await pressControl("Mixed lessons. Locked. Needs Premium");
 
   expect(screen.getByRole("button", { name: "Subscribe" })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { press, renderApp } from "@/__tests__/renderApp";
+import { pressControl, renderApp } from "@/__tests__/renderApp";
 
 const LINK = { name: "Spelling Steps", url: "https://example.com/spelling-steps" };
 
@@ -20,7 +20,7 @@ it("shows an empty state when there are no links", async () => {
 it("shows a child the parental gate instead of opening a link", async () => {
   await renderApp({ moreAppLinks: [LINK] });
 
-  await press(LINK.name, "link");
+  await pressControl(LINK.name, "link");
 
   expect(screen.getByRole("heading", { name: "Ask a grown-up" })).toBeOnTheScreen();
   expect(openUrlSpy).not.toHaveBeenCalled();
@@ -29,7 +29,7 @@ it("shows a child the parental gate instead of opening a link", async () => {
 it("opens a link at once for an adult", async () => {
   await renderApp({ moreAppLinks: [LINK], settings: { gradeSystem: "adult" } });
 
-  await press(LINK.name, "link");
+  await pressControl(LINK.name, "link");
 
   expect(openUrlSpy).toHaveBeenCalledWith(LINK.url);
 });
@@ -38,7 +38,7 @@ it("reports a link that fails to open", async () => {
   openUrlSpy.mockRejectedValue(new Error("No app handles the URL"));
   await renderApp({ moreAppLinks: [LINK], settings: { gradeSystem: "adult" } });
 
-  await press(LINK.name, "link");
+  await pressControl(LINK.name, "link");
 
   expect(screen.getByRole("alert", { name: /We couldn’t open that link/ })).toBeOnTheScreen();
 });

@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
 import { openTab } from "@/__tests__/openTab";
-import { press, renderApp } from "@/__tests__/renderApp";
+import { pressControl, renderApp } from "@/__tests__/renderApp";
 
 async function openPage(pageName) {
   await renderApp();
   await openTab("Settings");
-  await press(pageName);
+  await pressControl(pageName);
 }
 
 it.each([
@@ -22,7 +22,7 @@ it.each([
 it("expands a licence to its notice", async () => {
   await openPage("Licences");
 
-  await press(/^SVOX Pico/);
+  await pressControl(/^SVOX Pico/);
 
   expect(screen.getByText("Copyright (C) 2008-2009 SVOX AG")).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { press, renderApp } from "@/__tests__/renderApp";
+import { pressControl, renderApp } from "@/__tests__/renderApp";
 
 it.each([
   ["Intonation", 8],
@@ -8,7 +8,7 @@ it.each([
 ])("locks the %s lessons after the free ones", async (section, expectedLockedCount) => {
   await renderApp();
 
-  await press(new RegExp(`^${section}\\.`));
+  await pressControl(new RegExp(`^${section}\\.`));
 
   expect(screen.getAllByRole("button", { name: /Locked/ })).toHaveLength(expectedLockedCount);
 });
@@ -16,25 +16,25 @@ it.each([
 it("locks no lesson with Premium", async () => {
   await renderApp({ premium: true });
 
-  await press(/^Intonation\./);
+  await pressControl(/^Intonation\./);
 
   expect(screen.getAllByRole("button", { name: /Not started/ })).toHaveLength(10);
 });
 
 it("opens the Paywall from a locked lesson", async () => {
   await renderApp();
-  await press(/^Intonation\./);
+  await pressControl(/^Intonation\./);
 
-  await press(/^Statements. Lesson 3/);
+  await pressControl(/^Statements. Lesson 3/);
 
   expect(screen.getByRole("button", { name: "Subscribe" })).toBeOnTheScreen();
 });
 
 it("opens Practice from a free lesson", async () => {
   await renderApp();
-  await press(/^Rhythm & Tempo\./);
+  await pressControl(/^Rhythm & Tempo\./);
 
-  await press(/^Lesson 1\./);
+  await pressControl(/^Lesson 1\./);
 
   expect(screen.getByRole("button", { name: "Close lesson" })).toBeOnTheScreen();
 });
@@ -42,7 +42,7 @@ it("opens Practice from a free lesson", async () => {
 it("shows a lesson's best stars", async () => {
   await renderApp({ history: "twoDays" });
 
-  await press(/^Intonation\./);
+  await pressControl(/^Intonation\./);
 
   expect(screen.getByRole("button", { name: /Lesson 2 .*Stars: 9 of 12/ })).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ it("shows a lesson's best stars", async () => {
 it("marks the unfinished lesson", async () => {
   await renderApp({ history: "one" });
 
-  await press(/^Intonation\./);
+  await pressControl(/^Intonation\./);
 
   expect(screen.getByRole("button", { name: /Lesson 1 .*In progress/ })).toBeOnTheScreen();
 });
@@ -58,7 +58,7 @@ it("marks the unfinished lesson", async () => {
 it("links the Mixed lessons to the five explanations", async () => {
   await renderApp({ premium: true });
 
-  await press(/^Mixed lessons\./);
+  await pressControl(/^Mixed lessons\./);
 
   expect(screen.getAllByRole("button", { name: /^How it works/ })).toHaveLength(5);
 });

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTime, press, renderApp } from "@/__tests__/renderApp";
-import { openIntonationLesson, speak } from "@/components/practice/__tests__/practiceDriver";
+import { advanceTime, pressControl, renderApp } from "@/__tests__/renderApp";
+import { openIntonationLesson, emitVoice } from "@/components/practice/__tests__/practiceDriver";
 import { getLessonResultKey } from "@/storage/keys";
 
 async function finishLesson() {
-  while (screen.queryByRole("button", { name: "Redo" }) === null) await press(/^(Next|Skip)$/);
+  while (screen.queryByRole("button", { name: "Redo" }) === null)
+    await pressControl(/^(Next|Skip)$/);
 }
 
 async function readLessonResult(keyValueStore) {
@@ -15,8 +16,8 @@ async function readLessonResult(keyValueStore) {
 
 it("counts a sentence's best stars across retries", async () => {
   const { microphone } = await openIntonationLesson();
-  await speak(microphone, "rising");
-  await speak(microphone, "monotone");
+  await emitVoice(microphone, "rising");
+  await emitVoice(microphone, "monotone");
 
   await finishLesson();
 
@@ -25,9 +26,19 @@ it("counts a sentence's best stars across retries", async () => {
 
 it("stores the lesson's result", async () => {
   const { microphone, keyValueStore } = await openIntonationLesson();
-  await speak(microphone, "rising");
+  await emitVoice(microphone, "rising");
 
   await finishLesson();
+
+  expect(await readLessonResult(keyValueStore)).toMatchObject({ bestStars: 2 });
+});
+
+it("stores the result when the lesson is closed after its last sentence is scored", async () => {
+  const { microphone, keyValueStore } = await openIntonationLesson();
+  while (screen.queryByLabelText("Sentence 6 of 6") === null) await pressControl("Skip");
+  await emitVoice(microphone, "rising");
+
+  await pressControl("Close lesson");
 
   expect(await readLessonResult(keyValueStore)).toMatchObject({ bestStars: 2 });
 });
@@ -43,11 +54,11 @@ it("stores no result for a lesson that was only listened to", async () => {
 
 it("marks a redone lesson with more stars as a new best", async () => {
   const { microphone } = await openIntonationLesson();
-  await speak(microphone, "monotone");
+  await emitVoice(microphone, "monotone");
   await finishLesson();
 
-  await press("Redo");
-  await speak(microphone, "rising");
+  await pressControl("Redo");
+  await emitVoice(microphone, "rising");
   await finishLesson();
 
   expect(screen.getByText("New best")).toBeOnTheScreen();
@@ -57,7 +68,7 @@ it("opens the next lesson", async () => {
   await openIntonationLesson();
   await finishLesson();
 
-  await press("Next lesson");
+  await pressControl("Next lesson");
 
   expect(screen.getByRole("heading", { name: "Where is my pencil?" })).toBeOnTheScreen();
 });
@@ -65,10 +76,10 @@ it("opens the next lesson", async () => {
 it("opens the Paywall when the next lesson is locked", async () => {
   await openIntonationLesson();
   await finishLesson();
-  await press("Next lesson");
+  await pressControl("Next lesson");
   await finishLesson();
 
-  await press("Next lesson");
+  await pressControl("Next lesson");
 
   expect(screen.getByText("Pitchlark Premium")).toBeOnTheScreen();
 });
@@ -85,11 +96,11 @@ it("skips one sentence on a double tap", async () => {
 
 it("resumes after the last scored sentence when the app is restarted", async () => {
   const { microphone, keyValueStore } = await openIntonationLesson();
-  await speak(microphone, "rising");
+  await emitVoice(microphone, "rising");
   screen.unmount();
 
   await renderApp({ keyValueStore });
-  await press(/Lesson 1\. Yes\/no questions/);
+  await pressControl(/Lesson 1\. Yes\/no questions/);
 
   expect(screen.getByLabelText("Sentence 2 of 6")).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { press } from "@/__tests__/renderApp";
+import { pressControl } from "@/__tests__/renderApp";
 
 export function readGateQuestion(): { text: string; product: number } {
   const text: string = screen.getByLabelText(/^What is \d+ times \d+\?$/).props["aria-label"];
@@ -9,11 +9,11 @@ export function readGateQuestion(): { text: string; product: number } {
 }
 
 export async function enterDigits(value: number): Promise<void> {
-  for (const digit of String(value)) await press(digit);
+  for (const digit of String(value)) await pressControl(digit);
 }
 
 /** Submits `answer`, which is the correct one by default. */
 export async function answerGate(answer = readGateQuestion().product): Promise<void> {
   await enterDigits(answer);
-  await press("Check answer");
+  await pressControl("Check answer");
 }

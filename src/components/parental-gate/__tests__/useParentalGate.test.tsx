@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { press, renderApp } from "@/__tests__/renderApp";
+import { pressControl, renderApp } from "@/__tests__/renderApp";
 
 import { answerGate, enterDigits, readGateQuestion } from "./answerGate";
 import { createFakeBilling } from "../../../../dev/billing.fake";
@@ -10,8 +10,8 @@ async function openGate(): Promise<jest.SpyInstance> {
   const billing = createFakeBilling();
   const purchase = jest.spyOn(billing, "purchase");
   await renderApp({ billing, settings: { gradeSystem: "hk" } });
-  await press(/^Mixed lessons\. Locked/);
-  await press("Subscribe");
+  await pressControl(/^Mixed lessons\. Locked/);
+  await pressControl("Subscribe");
   return purchase;
 }
 
@@ -45,7 +45,7 @@ it("asks a new question after a wrong answer", async () => {
 it("closes on Cancel without running the action", async () => {
   const purchase = await openGate();
 
-  await press("Cancel");
+  await pressControl("Cancel");
 
   expect(screen.queryByRole("heading", { name: "Ask a grown-up" })).toBeNull();
   expect(purchase).not.toHaveBeenCalled();
@@ -63,7 +63,7 @@ it("deletes the last digit", async () => {
   await openGate();
   await enterDigits(12);
 
-  await press("Delete last digit");
+  await pressControl("Delete last digit");
 
   expect(screen.getByLabelText("Your answer: 1")).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
-import { advanceTime, changeAppState, press } from "@/__tests__/renderApp";
+import { advanceTime, changeAppState, pressControl } from "@/__tests__/renderApp";
 import { BILLING_TIMEOUT_MS } from "@/hooks/useBilling";
 import { BillingError } from "@/services/billing";
 
@@ -34,7 +34,7 @@ describe("plans", () => {
   it("states the renewal terms of the selected plan", async () => {
     await openPaywall();
 
-    await press(/^Weekly/, "radio");
+    await pressControl(/^Weekly/, "radio");
 
     expect(screen.getByText(/^Renews at \$2\.99 each week/)).toBeOnTheScreen();
   });
@@ -46,7 +46,7 @@ describe("plans", () => {
     expect(screen.getByRole("button", { name: "Subscribe" })).toBeDisabled();
   });
 
-  it("gives up loading after the timeout", async () => {
+  it("reports a timeout while loading", async () => {
     await openPaywall({ ...createFakeBilling(), getPlans: () => new Promise(() => {}) });
 
     await advanceTime(BILLING_TIMEOUT_MS);
@@ -59,7 +59,7 @@ describe("plans", () => {
     jest.spyOn(billing, "getPlans").mockRejectedValueOnce(new BillingError("offline"));
     await openPaywall(billing);
 
-    await press("Try again");
+    await pressControl("Try again");
 
     expect(screen.getAllByRole("radio")).toHaveLength(3);
   });
@@ -78,9 +78,9 @@ describe("plans", () => {
 describe("purchase", () => {
   it("buys the selected plan", async () => {
     const purchase = jest.spyOn(await openPaywall(), "purchase");
-    await press(/^6 months/, "radio");
+    await pressControl(/^6 months/, "radio");
 
-    await press("Subscribe");
+    await pressControl("Subscribe");
 
     expect(purchase).toHaveBeenCalledWith("sixMonth");
     expect(queryHeading("Welcome to Premium!")).toBeOnTheScreen();
@@ -89,7 +89,7 @@ describe("purchase", () => {
   it("disables the buttons while it is pending", async () => {
     await openSlowPaywall();
 
-    await press("Subscribe");
+    await pressControl("Subscribe");
 
     expect(screen.getByRole("button", { name: "Waiting for the store…" })).toBeDisabled();
     expect(screen.getByRole("button", { name: "Restore" })).toBeDisabled();
@@ -111,18 +111,18 @@ describe("purchase", () => {
 
   it("is still pending when the Paywall is closed and reopened", async () => {
     await openSlowPaywall();
-    await press("Subscribe");
+    await pressControl("Subscribe");
 
-    await press("Close");
-    await press(/^Mixed lessons/);
+    await pressControl("Close");
+    await pressControl(/^Mixed lessons/);
 
     expect(screen.getByRole("button", { name: "Waiting for the store…" })).toBeDisabled();
   });
 
   it("unlocks the content when it completes after Close", async () => {
     await openSlowPaywall();
-    await press("Subscribe");
-    await press("Close");
+    await pressControl("Subscribe");
+    await pressControl("Close");
 
     await advanceTime(STORE_DELAY_MS);
 
@@ -138,7 +138,7 @@ describe("purchase", () => {
     const billing = await openPaywall();
     billing.setNextOutcome(outcome);
 
-    await press("Subscribe");
+    await pressControl("Subscribe");
 
     expect(screen.getByRole("alert", { name: title })).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Subscribe" })).toBeEnabled();
@@ -147,7 +147,7 @@ describe("purchase", () => {
   it("shows a general notice for an unexpected error", async () => {
     jest.spyOn(await openPaywall(), "purchase").mockRejectedValue(new Error("Store SDK failure"));
 
-    await press("Subscribe");
+    await pressControl("Subscribe");
 
     expect(screen.getByRole("alert", { name: "That didn’t work" })).toBeOnTheScreen();
   });
@@ -156,7 +156,7 @@ describe("purchase", () => {
     const billing = await openPaywall();
     billing.setNextOutcome("declined");
 
-    await press("Subscribe");
+    await pressControl("Subscribe");
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
       expect.stringContaining("The store declined this"),
@@ -168,16 +168,16 @@ describe("timeout", () => {
   async function purchaseAfterTimeout(): Promise<FakeBilling> {
     const delayMs = BILLING_TIMEOUT_MS + STORE_DELAY_MS;
     const billing = await openSlowPaywall(delayMs);
-    await press("Subscribe");
+    await pressControl("Subscribe");
     await advanceTime(delayMs);
     billing.setDelayMs(0);
     return billing;
   }
 
-  it("gives up after 20 s and not before", async () => {
+  it("times out after 20 s and not before", async () => {
     const billing = await openPaywall();
     billing.setNextOutcome("timeout");
-    await press("Subscribe");
+    await pressControl("Subscribe");
 
     await advanceTime(19_000);
     expect(screen.queryByRole("alert")).toBeNull();
@@ -188,10 +188,10 @@ describe("timeout", () => {
   it("buys on Try again", async () => {
     const billing = await openPaywall();
     billing.setNextOutcome("timeout");
-    await press("Subscribe");
+    await pressControl("Subscribe");
     await advanceTime(BILLING_TIMEOUT_MS);
 
-    await press("Try again");
+    await pressControl("Try again");
 
     expect(queryHeading("Welcome to Premium!")).toBeOnTheScreen();
   });
@@ -199,7 +199,7 @@ describe("timeout", () => {
   it("does not label the purchase button Try again after Restore timed out", async () => {
     const billing = await openPaywall();
     billing.setNextOutcome("timeout");
-    await press("Restore");
+    await pressControl("Restore");
 
     await advanceTime(BILLING_TIMEOUT_MS);
 
@@ -209,7 +209,7 @@ describe("timeout", () => {
   it("unlocks nothing when the purchase resolves later", async () => {
     await purchaseAfterTimeout();
 
-    await press("Close");
+    await pressControl("Close");
 
     expect(screen.getByRole("button", { name: /^Mixed lessons\. Locked/ })).toBeOnTheScreen();
   });
@@ -217,7 +217,7 @@ describe("timeout", () => {
   it("receives the late purchase by Restore", async () => {
     await purchaseAfterTimeout();
 
-    await press("Restore");
+    await pressControl("Restore");
 
     expect(queryHeading("Premium is back!")).toBeOnTheScreen();
   });
@@ -236,7 +236,7 @@ describe("timeout", () => {
 it("says when there is nothing to restore", async () => {
   await openPaywall();
 
-  await press("Restore");
+  await pressControl("Restore");
 
   expect(screen.getByRole("alert", { name: "Nothing to restore" })).toBeOnTheScreen();
 });
@@ -247,7 +247,7 @@ it.each([
 ])("opens the bundled page for %s", async (linkName, expectedTitle) => {
   await openPaywall();
 
-  await press(linkName, "link");
+  await pressControl(linkName, "link");
 
   expect(queryHeading(expectedTitle)).toBeOnTheScreen();
 });

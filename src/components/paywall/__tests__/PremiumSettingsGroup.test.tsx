@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTime, changeAppState, press, renderApp } from "@/__tests__/renderApp";
+import { advanceTime, changeAppState, pressControl, renderApp } from "@/__tests__/renderApp";
 import { answerGate } from "@/components/parental-gate/__tests__/answerGate";
 import { BILLING_TIMEOUT_MS } from "@/hooks/useBilling";
 import { BillingError } from "@/services/billing";
@@ -23,7 +23,7 @@ async function openSettings({ premium = false } = {}): Promise<FakeBilling> {
 it("opens the Paywall from Get Premium", async () => {
   await openSettings();
 
-  await press("Get Premium");
+  await pressControl("Get Premium");
 
   expect(screen.getByRole("heading", { name: "Pitchlark Premium" })).toBeOnTheScreen();
 });
@@ -50,7 +50,7 @@ describe("Restore purchases", () => {
     const billing = await openSettings();
     await billing.grantSubscription("weekly");
 
-    await press("Restore purchases");
+    await pressControl("Restore purchases");
 
     expect(screen.getByRole("alert", { name: "Purchase restored" })).toBeOnTheScreen();
     expect(screen.getByText("Weekly Premium")).toBeOnTheScreen();
@@ -60,7 +60,7 @@ describe("Restore purchases", () => {
     const billing = await openSettings();
     billing.setNextOutcome("timeout");
 
-    await press("Restore purchases");
+    await pressControl("Restore purchases");
     expect(screen.getByRole("button", { name: /Restore purchases/ })).toBeBusy();
     await advanceTime(BILLING_TIMEOUT_MS);
     expect(screen.getByRole("alert", { name: "The store is taking too long" })).toBeOnTheScreen();
@@ -70,7 +70,7 @@ describe("Restore purchases", () => {
     const billing = await openSettings({ premium: true });
     billing.setNextOutcome("offline");
 
-    await press("Restore purchases");
+    await pressControl("Restore purchases");
 
     expect(screen.getByRole("alert", { name: "You’re offline" })).toBeOnTheScreen();
     expect(screen.getByText("Annual Premium")).toBeOnTheScreen();
@@ -78,7 +78,7 @@ describe("Restore purchases", () => {
 
   it("clears its notice when the learner leaves Settings", async () => {
     await openSettings();
-    await press("Restore purchases");
+    await pressControl("Restore purchases");
     expect(screen.getByRole("alert", { name: "Nothing to restore" })).toBeOnTheScreen();
 
     await openTab("Home");
@@ -92,7 +92,7 @@ describe("Manage subscription", () => {
   it("opens the store's page only after the parental gate", async () => {
     const openManage = jest.spyOn(await openSettings(), "openManage").mockResolvedValue();
 
-    await press("Manage subscription");
+    await pressControl("Manage subscription");
     expect(openManage).not.toHaveBeenCalled();
     await answerGate();
     expect(openManage).toHaveBeenCalledTimes(1);
@@ -101,7 +101,7 @@ describe("Manage subscription", () => {
   it("shows a failure to open the page", async () => {
     const billing = await openSettings();
     jest.spyOn(billing, "openManage").mockRejectedValue(new BillingError("unavailable"));
-    await press("Manage subscription");
+    await pressControl("Manage subscription");
 
     await answerGate();
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { press, renderApp } from "@/__tests__/renderApp";
+import { pressControl, renderApp } from "@/__tests__/renderApp";
 import { answerGate } from "@/components/parental-gate/__tests__/answerGate";
 import { getLessons, getLessonSentences } from "@/data/course";
 import type { Section } from "@/domain/content";
@@ -11,8 +11,8 @@ function getFirstSentenceText(section: Section, lessonIndex: number): string {
 
 async function openIntonationLesson3(): Promise<void> {
   await renderApp({ history: "weakSpot" });
-  await press(/^Intonation\./);
-  await press(/Lesson 3 /);
+  await pressControl(/^Intonation\./);
+  await pressControl(/Lesson 3 /);
 }
 
 describe("Free lock", () => {
@@ -24,9 +24,9 @@ describe("Free lock", () => {
 
   it("opens Rhythm lesson 1 freely", async () => {
     await renderApp();
-    await press(/^Rhythm & Tempo\./);
+    await pressControl(/^Rhythm & Tempo\./);
 
-    await press(/^Lesson 1\./);
+    await pressControl(/^Lesson 1\./);
 
     expect(screen.getByLabelText(getFirstSentenceText("rhythm", 1))).toBeOnTheScreen();
   });
@@ -35,10 +35,10 @@ describe("Free lock", () => {
 describe("Purchase", () => {
   beforeEach(async () => {
     await openIntonationLesson3();
-    await press(/^Weekly/, "radio");
-    await press("Subscribe");
+    await pressControl(/^Weekly/, "radio");
+    await pressControl("Subscribe");
     await answerGate();
-    await press("Continue");
+    await pressControl("Continue");
   });
 
   it("returns to the lesson list with every lesson unlocked", () => {
@@ -47,24 +47,24 @@ describe("Purchase", () => {
   });
 
   it("opens the lesson that was locked", async () => {
-    await press(/Lesson 3 /);
+    await pressControl(/Lesson 3 /);
 
     expect(screen.getByLabelText(getFirstSentenceText("intonation", 3))).toBeOnTheScreen();
   });
 
   it("unlocks Mixed lessons", async () => {
-    await press("Back");
-    await press(/^Mixed lessons\./);
+    await pressControl("Back");
+    await pressControl(/^Mixed lessons\./);
 
-    await press(/^Lesson 1\./);
+    await pressControl(/^Lesson 1\./);
 
     expect(screen.getByLabelText(getFirstSentenceText("mixed", 1))).toBeOnTheScreen();
   });
 
   it("unlocks Practise this", async () => {
-    await press("Back");
+    await pressControl("Back");
 
-    await press(/Open Statistics$/);
+    await pressControl(/Open Statistics$/);
 
     expect(screen.getByRole("button", { name: "Practise this: Wh- questions" })).toBeOnTheScreen();
   });

@@ -3,7 +3,7 @@ import { impactAsync } from "expo-haptics";
 import { openSettings } from "expo-linking";
 import { AccessibilityInfo } from "react-native";
 
-import { advanceTime, changeAppState, press } from "@/__tests__/renderApp";
+import { advanceTime, changeAppState, pressControl } from "@/__tests__/renderApp";
 import { SAMPLE_RATE_HZ } from "@/analysis/constants";
 import { FINISH_DELAY_MS } from "@/services/attemptCapture";
 
@@ -30,7 +30,7 @@ const UNFINISHED_SPEECH = synthesizeNamedVoice("rising").subarray(0, 1.2 * SAMPL
 async function startSpeaking(options) {
   const services = await openIntonationLesson(options);
   layOutChart();
-  await press(MICROPHONE_BUTTON);
+  await pressControl(MICROPHONE_BUTTON);
   await emitSamples(services.microphone, UNFINISHED_SPEECH);
   return services;
 }
@@ -74,7 +74,7 @@ describe("during capture", () => {
     const { microphone } = await openIntonationLesson();
     jest.mocked(impactAsync).mockClear();
 
-    await press(MICROPHONE_BUTTON);
+    await pressControl(MICROPHONE_BUTTON);
     expect(impactAsync).toHaveBeenCalledTimes(1);
     await emitSamples(microphone, synthesizeSilence(6000));
 
@@ -100,8 +100,8 @@ describe.each([
     ({ microphone }) => act(async () => microphone.emitError(new Error("Lost"))),
   ],
   ["backgrounding", () => changeAppState("background")],
-  ["closing the lesson", () => press("Close lesson")],
-  ["opening the explanation", () => press("How it works")],
+  ["closing the lesson", () => pressControl("Close lesson")],
+  ["opening the explanation", () => pressControl("How it works")],
 ])("%s", (_, cancelCapture) => {
   it("releases the microphone and stores nothing", async () => {
     const services = await startSpeaking();
@@ -111,6 +111,17 @@ describe.each([
     expect(await readStoredAttempts(services.keyValueStore)).toEqual([]);
     expect(services.microphone.isCapturing()).toBe(false);
   });
+});
+
+it("does not open the microphone after backgrounding during the screen reader's delay", async () => {
+  const { microphone } = await openIntonationLesson({ isScreenReaderEnabled: async () => true });
+
+  await pressControl(MICROPHONE_BUTTON);
+  await changeAppState("background");
+  await changeAppState("active");
+  await advanceTime(5000);
+
+  expect(microphone.isCapturing()).toBe(false);
 });
 
 describe("problems", () => {
@@ -125,7 +136,7 @@ describe("problems", () => {
   it("reports silence as no speech", async () => {
     const { microphone } = await openIntonationLesson();
 
-    await press(MICROPHONE_BUTTON);
+    await pressControl(MICROPHONE_BUTTON);
     await emitSamples(microphone, synthesizeSilence(6000));
 
     expect(screen.getByText("We couldn’t hear you")).toBeOnTheScreen();
@@ -134,7 +145,7 @@ describe("problems", () => {
   it("reports all-zero samples as a failed microphone", async () => {
     const { microphone } = await openIntonationLesson();
 
-    await press(MICROPHONE_BUTTON);
+    await pressControl(MICROPHONE_BUTTON);
     await emitSamples(microphone, new Float32Array(6 * SAMPLE_RATE_HZ));
 
     expect(screen.getByText("The microphone isn’t working")).toBeOnTheScreen();
@@ -144,7 +155,7 @@ describe("problems", () => {
     const { microphone } = await openIntonationLesson();
     microphone.setStartError(new Error("Busy"));
 
-    await press(MICROPHONE_BUTTON);
+    await pressControl(MICROPHONE_BUTTON);
 
     expect(screen.getByText("The microphone isn’t working")).toBeOnTheScreen();
   });
@@ -154,14 +165,14 @@ describe("permission", () => {
   async function refusePermission() {
     const services = await openIntonationLesson();
     services.microphone.setPermissionGranted(false);
-    await press(MICROPHONE_BUTTON);
+    await pressControl(MICROPHONE_BUTTON);
     return services;
   }
 
   it("offers the system settings after a refusal", async () => {
     await refusePermission();
 
-    await press("Open settings");
+    await pressControl("Open settings");
 
     expect(openSettings).toHaveBeenCalledTimes(1);
   });
@@ -169,7 +180,7 @@ describe("permission", () => {
   it("still plays the model after a refusal", async () => {
     const { playback } = await refusePermission();
 
-    await press("Play model");
+    await pressControl("Play model");
 
     expect(playback.getCurrentSound()).toHaveProperty("audioAsset");
   });
@@ -189,7 +200,7 @@ describe("permission", () => {
     let answerDialog;
     microphone.requestPermission = () => new Promise((resolve) => (answerDialog = resolve));
 
-    await press(MICROPHONE_BUTTON);
+    await pressControl(MICROPHONE_BUTTON);
     await changeAppState("background");
     await act(async () => answerDialog(true));
     await changeAppState("active");

@@ -1,10 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { changeAppState, press } from "@/__tests__/renderApp";
+import { changeAppState, pressControl } from "@/__tests__/renderApp";
 import { SAMPLE_RATE_HZ } from "@/analysis/constants";
 import { getClipAsset } from "@/data/course";
 
-import { layOutChart, MICROPHONE_BUTTON, openIntonationLesson, speak } from "./practiceDriver";
+import { layOutChart, MICROPHONE_BUTTON, openIntonationLesson, emitVoice } from "./practiceDriver";
 
 // Jest resolves every audio file to the same asset id, so the clip is identified by the lookup.
 jest.mock("@/data/course", () => ({
@@ -43,9 +43,9 @@ it("shows the playhead only while the model plays", async () => {
 });
 
 it.each([
-  ["the microphone", () => press(MICROPHONE_BUTTON)],
-  ["a second tap on Play model", () => press("Play model")],
-  ["closing the lesson", () => press("Close lesson")],
+  ["the microphone", () => pressControl(MICROPHONE_BUTTON)],
+  ["a second tap on Play model", () => pressControl("Play model")],
+  ["closing the lesson", () => pressControl("Close lesson")],
   ["backgrounding", () => changeAppState("background")],
 ])("stops the model on %s", async (_, performAction) => {
   const { playback } = await openIntonationLesson();
@@ -65,16 +65,16 @@ it("explains a failed playback", async () => {
 
 it("replays the attempt from memory without its trailing silence", async () => {
   const { microphone, playback } = await openIntonationLesson();
-  await speak(microphone, "rising", [1300]);
+  await emitVoice(microphone, "rising", [1300]);
 
-  await press("You");
+  await pressControl("You");
 
   expect(playback.getCurrentSound().samples.length / SAMPLE_RATE_HZ).toBeCloseTo(1.7, 0);
 });
 
 it("cannot replay the attempt after backgrounding", async () => {
   const { microphone } = await openIntonationLesson();
-  await speak(microphone, "rising");
+  await emitVoice(microphone, "rising");
 
   await changeAppState("background");
   await changeAppState("active");

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { advanceTime, press, renderApp } from "@/__tests__/renderApp";
+import { advanceTime, pressControl, renderApp } from "@/__tests__/renderApp";
 import { ATTEMPTS_KEY_PREFIX } from "@/storage/keys";
 
 import { synthesizeNamedVoice } from "../../../../dev/voices";
@@ -16,14 +16,14 @@ export function layOutChart() {
 
 export async function openIntonationLesson(options) {
   const services = await renderApp(options);
-  await press(/Lesson 1\. Yes\/no questions/);
+  await pressControl(/Lesson 1\. Yes\/no questions/);
   return services;
 }
 
 export async function openRhythmLesson(options) {
   const services = await renderApp(options);
-  await press(/^Rhythm & Tempo/);
-  await press(/Lesson 1/);
+  await pressControl(/^Rhythm & Tempo/);
+  await pressControl(/Lesson 1/);
   return services;
 }
 
@@ -33,8 +33,8 @@ export async function emitSamples(microphone, samples) {
 }
 
 /** Taps the microphone or Retry, and speaks until the capture stops by itself. */
-export async function speak(microphone, voiceName, phrasesMs) {
-  await press(/^(Say it with the microphone|Retry)$/);
+export async function emitVoice(microphone, voiceName, phrasesMs) {
+  await pressControl(/^(Say it with the microphone|Retry)$/);
   await emitSamples(microphone, synthesizeNamedVoice(voiceName, phrasesMs));
   await advanceTime(500);
 }

@@ -1,7 +1,12 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import * as fc from "fast-check";
 
-import { advanceTime, changeAppState, countAppStateListeners, press } from "@/__tests__/renderApp";
+import {
+  advanceTime,
+  changeAppState,
+  countAppStateListeners,
+  pressControl,
+} from "@/__tests__/renderApp";
 
 import { emitSamples, openIntonationLesson, readStoredAttempts } from "./practiceDriver";
 import { synthesizeNamedVoice } from "../../../../dev/voices";
@@ -67,20 +72,20 @@ it.each([1, 2, 3])(
 
 it("accumulates no listener or timer over 200 attempts", async () => {
   const { microphone, keyValueStore } = await openIntonationLesson();
-  async function makeAttempts(attemptCount) {
+  async function recordAttempts(attemptCount) {
     for (let index = 0; index < attemptCount; index += 1) {
       fireEvent.press(screen.getByLabelText(/^(Say it|Retry)/));
       await advanceTime();
       await emitSamples(microphone, SPEECH);
       await advanceTime(400);
     }
-    await press("You");
+    await pressControl("You");
     await advanceTime(5000);
     return { listenerCount: countAppStateListeners(), timerCount: jest.getTimerCount() };
   }
 
-  const countsAfterFirstAttempt = await makeAttempts(1);
-  const countsAfterLastAttempt = await makeAttempts(199);
+  const countsAfterFirstAttempt = await recordAttempts(1);
+  const countsAfterLastAttempt = await recordAttempts(199);
 
   expect(await readStoredAttempts(keyValueStore)).toHaveLength(200);
   expect(countsAfterLastAttempt).toEqual(countsAfterFirstAttempt);

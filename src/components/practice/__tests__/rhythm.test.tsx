@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { getExampleSentence } from "@/data/course";
 import { getPhraseRanges } from "@/domain/pauseMarks";
 
-import { openRhythmLesson, speak } from "./practiceDriver";
+import { openRhythmLesson, emitVoice } from "./practiceDriver";
 
 const sentence = getExampleSentence(1, "rhythm");
 const [firstPhraseMs, secondPhraseMs] = getPhraseRanges(
@@ -20,7 +20,7 @@ it("shows the model's pause before the learner speaks", async () => {
 it("awards three stars for the model's phrasing", async () => {
   const { microphone } = await openRhythmLesson();
 
-  await speak(microphone, "phrased", [firstPhraseMs, secondPhraseMs]);
+  await emitVoice(microphone, "phrased", [firstPhraseMs, secondPhraseMs]);
 
   expect(screen.getAllByLabelText(/: star earned$/)).toHaveLength(3);
 });
@@ -28,7 +28,7 @@ it("awards three stars for the model's phrasing", async () => {
 it("awards neither the speed nor the pause star for a fast reading without pauses", async () => {
   const { microphone } = await openRhythmLesson();
 
-  await speak(microphone, "rushed");
+  await emitVoice(microphone, "rushed");
 
   expect(screen.getByText("Too fast")).toBeOnTheScreen();
   expect(screen.getByLabelText("Speed: no star yet")).toBeOnTheScreen();
@@ -38,7 +38,7 @@ it("awards neither the speed nor the pause star for a fast reading without pause
 it("names the word before a missed pause", async () => {
   const { microphone } = await openRhythmLesson();
 
-  await speak(microphone, "rushed");
+  await emitVoice(microphone, "rushed");
 
   expect(screen.getByText("Take a short breath after “school”.")).toBeOnTheScreen();
 });
@@ -46,7 +46,7 @@ it("names the word before a missed pause", async () => {
 it("labels an extra pause on the timeline", async () => {
   const { microphone } = await openRhythmLesson();
 
-  await speak(microphone, "phrased", [firstPhraseMs, secondPhraseMs / 2, secondPhraseMs / 2]);
+  await emitVoice(microphone, "phrased", [firstPhraseMs, secondPhraseMs / 2, secondPhraseMs / 2]);
 
   expect(screen.getByText("Extra pause")).toBeOnTheScreen();
 });

@@ -1,23 +1,23 @@
 import { screen } from "@testing-library/react-native";
 import { AccessibilityInfo } from "react-native";
 
-import { press } from "@/__tests__/renderApp";
+import { pressControl } from "@/__tests__/renderApp";
 
-import { layOutChart, openIntonationLesson, readStoredAttempts, speak } from "./practiceDriver";
+import { layOutChart, openIntonationLesson, readStoredAttempts, emitVoice } from "./practiceDriver";
 
-it("calls a rising question rising and awards the ending star", async () => {
+it("classifies a rising question as rising and awards the ending star", async () => {
   const { microphone } = await openIntonationLesson();
 
-  await speak(microphone, "rising");
+  await emitVoice(microphone, "rising");
 
   expect(screen.getByText("Rising. That’s it!")).toBeOnTheScreen();
   expect(screen.getByLabelText("Ending: star earned")).toBeOnTheScreen();
 });
 
-it("calls a monotone level and awards no lively star", async () => {
+it("classifies a monotone as level and awards no lively star", async () => {
   const { microphone } = await openIntonationLesson();
 
-  await speak(microphone, "monotone");
+  await emitVoice(microphone, "monotone");
 
   expect(screen.getByText("Level. Nearly there!")).toBeOnTheScreen();
   expect(screen.getByLabelText("Lively voice: no star yet")).toBeOnTheScreen();
@@ -26,7 +26,7 @@ it("calls a monotone level and awards no lively star", async () => {
 it("names the focus word in the tip for the opposite ending", async () => {
   const { microphone } = await openIntonationLesson();
 
-  await speak(microphone, "falling");
+  await emitVoice(microphone, "falling");
 
   expect(screen.getByText("Start “apples” low, then slide up.")).toBeOnTheScreen();
 });
@@ -35,7 +35,7 @@ it("draws the learner's line over the model's", async () => {
   const { microphone } = await openIntonationLesson();
   layOutChart();
 
-  await speak(microphone, "rising");
+  await emitVoice(microphone, "rising");
 
   expect(screen.getByTestId("learner-line").props.d).toMatch(/^M12,[\d.]+L.*314,[\d.]+$/);
 });
@@ -43,7 +43,7 @@ it("draws the learner's line over the model's", async () => {
 it("gives no verdict for speech that is still running at the time limit", async () => {
   const { microphone, keyValueStore } = await openIntonationLesson();
 
-  await speak(microphone, "rising", [12_000]);
+  await emitVoice(microphone, "rising", [12_000]);
 
   expect(screen.getByText("We couldn’t hear the end — try again.")).toBeOnTheScreen();
   expect(await readStoredAttempts(keyValueStore)).toMatchObject([
@@ -54,8 +54,8 @@ it("gives no verdict for speech that is still running at the time limit", async 
 it("stores every scored retry as an attempt", async () => {
   const { microphone, keyValueStore } = await openIntonationLesson();
 
-  await speak(microphone, "falling");
-  await speak(microphone, "rising");
+  await emitVoice(microphone, "falling");
+  await emitVoice(microphone, "rising");
 
   expect(await readStoredAttempts(keyValueStore)).toMatchObject([
     { sentenceId: "l1-001", detectedEnding: "falling" },
@@ -66,7 +66,7 @@ it("stores every scored retry as an attempt", async () => {
 it("announces the verdict to screen readers", async () => {
   const { microphone } = await openIntonationLesson();
 
-  await speak(microphone, "rising");
+  await emitVoice(microphone, "rising");
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
     "Rising. That’s it!\nYour voice went up at the end.\nStars: 2 of 2",
@@ -77,7 +77,7 @@ it("moves the screen reader's focus to the next sentence", async () => {
   await openIntonationLesson({ isScreenReaderEnabled: async () => true });
   jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
 
-  await press("Skip");
+  await pressControl("Skip");
 
   const [[view, eventType]] = jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mock.calls;
   expect([view.props.testID, eventType]).toEqual(["sentence", "focus"]);
@@ -85,10 +85,10 @@ it("moves the screen reader's focus to the next sentence", async () => {
 
 it("keeps the result during a visit to the explanation", async () => {
   const { microphone } = await openIntonationLesson();
-  await speak(microphone, "rising");
+  await emitVoice(microphone, "rising");
 
-  await press("How it works");
-  await press("Back");
+  await pressControl("How it works");
+  await pressControl("Back");
 
   expect(screen.getByText("Rising. That’s it!")).toBeOnTheScreen();
 });

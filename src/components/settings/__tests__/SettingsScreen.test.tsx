@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { openTab } from "@/__tests__/openTab";
-import { press, renderApp } from "@/__tests__/renderApp";
+import { pressControl, renderApp } from "@/__tests__/renderApp";
 import { APP_VERSION } from "@/data/appInfo";
 
 async function openSettings(options) {
@@ -17,12 +17,12 @@ it.each([
   ["Language: English", "Français", /Français/],
 ])("changes the row %s", async (rowName, optionName, expectedRowName) => {
   await openSettings();
-  await press(rowName);
+  await pressControl(rowName);
   const doneButton = screen.getByRole("button", { name: "Done" });
 
-  await press(optionName, "radio");
+  await pressControl(optionName, "radio");
   // The label is read again, because a new language changes it.
-  await press(doneButton.props.accessibilityLabel);
+  await pressControl(doneButton.props.accessibilityLabel);
 
   expect(screen.getByRole("button", { name: expectedRowName })).toBeOnTheScreen();
 });
@@ -30,16 +30,16 @@ it.each([
 it("renames the level when the grade system changes", async () => {
   await openSettings({ settings: { level: 5 } });
 
-  await press(/^Grade system/);
-  await press("Adult learner", "radio");
-  await press("Done");
+  await pressControl(/^Grade system/);
+  await pressControl("Adult learner", "radio");
+  await pressControl("Done");
 
   expect(screen.getByRole("button", { name: "Level: Upper intermediate" })).toBeOnTheScreen();
 });
 
 it("keeps the slow voice setting after a restart", async () => {
   const { keyValueStore } = await openSettings();
-  await press("Slow voice first", "switch");
+  await pressControl("Slow voice first", "switch");
 
   screen.unmount();
   await openSettings({ keyValueStore });

@@ -1,23 +1,23 @@
 import { act, screen } from "@testing-library/react-native";
 import { DeviceEventEmitter, Platform } from "react-native";
 
-import { press, renderApp } from "@/__tests__/renderApp";
+import { pressControl, renderApp } from "@/__tests__/renderApp";
 
 async function openAccentStep() {
   const services = await renderApp({ settings: null });
-  await press("Continue");
-  await press("Continue");
+  await pressControl("Continue");
+  await pressControl("Continue");
   return services;
 }
 
 it("leads to Home at the selected level", async () => {
   await renderApp({ settings: null });
 
-  await press("Hong Kong", "radio");
-  await press("Continue");
-  await press(/^S1–S2/, "radio");
-  await press("Continue");
-  await press("Let’s start");
+  await pressControl("Hong Kong", "radio");
+  await pressControl("Continue");
+  await pressControl(/^S1–S2/, "radio");
+  await pressControl("Continue");
+  await pressControl("Let’s start");
 
   expect(screen.getByRole("button", { name: "Level: S1–S2. Change level" })).toBeOnTheScreen();
 });
@@ -25,17 +25,17 @@ it("leads to Home at the selected level", async () => {
 it("shows a sample sentence for each of the six levels", async () => {
   await renderApp({ settings: null });
 
-  await press("Continue");
+  await pressControl("Continue");
 
   expect(screen.getAllByRole("radio", { name: /Example: \w+/ })).toHaveLength(6);
 });
 
 it("keeps a choice after going back a step", async () => {
   await renderApp({ settings: null });
-  await press("Korea", "radio");
-  await press("Continue");
+  await pressControl("Korea", "radio");
+  await pressControl("Continue");
 
-  await press("Back");
+  await pressControl("Back");
 
   expect(screen.getByRole("radio", { name: "Korea" })).toBeChecked();
 });
@@ -53,8 +53,8 @@ if (Platform.OS === "android") {
 it("applies a language at once", async () => {
   await renderApp({ settings: null });
 
-  await press("Language: English");
-  await press("日本語", "radio");
+  await pressControl("Language: English");
+  await pressControl("日本語", "radio");
 
   expect(screen.getByRole("button", { name: /日本語/ })).toBeOnTheScreen();
 });
@@ -62,7 +62,7 @@ it("applies a language at once", async () => {
 it("plays a voice without selecting it", async () => {
   const { playback } = await openAccentStep();
 
-  await press("Hear the British voice");
+  await pressControl("Hear the British voice");
 
   expect(playback.getCurrentSound()).not.toBeNull();
   expect(screen.getByRole("radio", { name: "British" })).not.toBeChecked();
@@ -70,25 +70,25 @@ it("plays a voice without selecting it", async () => {
 
 it("stops the voice on a second press", async () => {
   const { playback } = await openAccentStep();
-  await press("Hear the British voice");
+  await pressControl("Hear the British voice");
 
-  await press("Stop the voice");
+  await pressControl("Stop the voice");
 
   expect(playback.getCurrentSound()).toBeNull();
 });
 
 it("stops the voice when Setup ends", async () => {
   const { playback } = await openAccentStep();
-  await press("Hear the American voice");
+  await pressControl("Hear the American voice");
 
-  await press("Let’s start");
+  await pressControl("Let’s start");
 
   expect(playback.getCurrentSound()).toBeNull();
 });
 
 it("reports a voice that fails to play", async () => {
   const { playback } = await openAccentStep();
-  await press("Hear the American voice");
+  await pressControl("Hear the American voice");
 
   act(() => playback.emitError(new Error("The clip failed to decode")));
 

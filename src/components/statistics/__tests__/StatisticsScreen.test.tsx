@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { advanceTime, changeAppState, press, renderApp } from "@/__tests__/renderApp";
+import { advanceTime, changeAppState, pressControl, renderApp } from "@/__tests__/renderApp";
 
 import { createMemoryKeyValueStore } from "../../../../dev/memoryKeyValueStore";
 
@@ -10,7 +10,7 @@ beforeEach(() => jest.setSystemTime(MONDAY_NOON));
 
 async function openStatistics(options?: Parameters<typeof renderApp>[0]): Promise<void> {
   await renderApp(options);
-  await press(/Open Statistics$/);
+  await pressControl(/Open Statistics$/);
 }
 
 async function returnOnDate(date: Date): Promise<void> {
@@ -29,7 +29,7 @@ describe("with no attempts", () => {
   it("leads to the lessons", async () => {
     await openStatistics();
 
-    await press("Choose a lesson");
+    await pressControl("Choose a lesson");
 
     expect(screen.getByRole("heading", { name: "Intonation" })).toBeOnTheScreen();
   });
@@ -39,9 +39,9 @@ it("loads the statistics on Try again after a failed read", async () => {
   const keyValueStore = createMemoryKeyValueStore();
   await renderApp({ keyValueStore, history: "one" });
   jest.spyOn(keyValueStore, "multiGet").mockRejectedValueOnce(new Error("Read failure"));
-  await press(/Open Statistics$/);
+  await pressControl(/Open Statistics$/);
 
-  await press("Try again");
+  await pressControl("Try again");
 
   expect(screen.getByRole("heading", { name: "Right endings" })).toBeOnTheScreen();
 });
@@ -90,7 +90,7 @@ describe("Weak spot", () => {
   it("lists wh- questions after 5 wrong attempts, locked in free use", async () => {
     await openStatistics({ history: "weakSpot" });
 
-    await press("Practise this: Wh- questions. Locked. Needs Premium");
+    await pressControl("Practise this: Wh- questions. Locked. Needs Premium");
 
     expect(screen.getByRole("heading", { name: "Pitchlark Premium" })).toBeOnTheScreen();
   });
@@ -98,7 +98,7 @@ describe("Weak spot", () => {
   it("opens a lesson of 8 sentences with Premium", async () => {
     await openStatistics({ history: "weakSpot", premium: true });
 
-    await press("Practise this: Wh- questions");
+    await pressControl("Practise this: Wh- questions");
 
     expect(screen.getByLabelText(/1 of 8/)).toBeOnTheScreen();
   });
@@ -137,18 +137,18 @@ describe("liveliness", () => {
 describe("Reset data", () => {
   it("returns to Setup after the confirmation, also with no attempts", async () => {
     await openStatistics();
-    await press("Reset data");
+    await pressControl("Reset data");
 
-    await press("Erase everything");
+    await pressControl("Erase everything");
 
     expect(screen.getByText("Where do you go to school?")).toBeOnTheScreen();
   });
 
   it("erases nothing when it is declined", async () => {
     await openStatistics({ history: "twoDays" });
-    await press("Reset data");
+    await pressControl("Reset data");
 
-    await press("Keep my data");
+    await pressControl("Keep my data");
 
     expect(screen.getByRole("heading", { name: "2-day streak" })).toBeOnTheScreen();
   });
@@ -157,9 +157,9 @@ describe("Reset data", () => {
     const keyValueStore = createMemoryKeyValueStore();
     await openStatistics({ keyValueStore });
     jest.spyOn(keyValueStore, "multiRemove").mockRejectedValue(new Error("Write failure"));
-    await press("Reset data");
+    await pressControl("Reset data");
 
-    await press("Erase everything");
+    await pressControl("Erase everything");
 
     expect(screen.getByRole("alert", { name: "We couldn’t erase your data" })).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: "Erase everything" })).toBeEnabled();

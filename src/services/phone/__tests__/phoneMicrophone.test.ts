@@ -79,7 +79,7 @@ describe("start", () => {
     expect(first.listener.onSamples).not.toHaveBeenCalled();
   });
 
-  it("rejects and holds nothing when the recorder returns an error", async () => {
+  it("rejects and releases every resource when the recorder returns an error", async () => {
     audioApi.recorderStartResult = Promise.resolve({ status: "error", message: "No input" });
 
     await expect(startCapture()).rejects.toThrow("No input");

@@ -61,7 +61,7 @@ describe("clip", () => {
     expect(listener.onProgress.mock.calls).toEqual([[50], [50], [150]]);
   });
 
-  it("ends and holds nothing when it finishes", async () => {
+  it("ends and releases every resource when it finishes", async () => {
     const { listener, player } = await playClip();
 
     player.emitStatus({ didJustFinish: true });
@@ -106,7 +106,7 @@ describe("clip", () => {
     expect(listHeldResources()).toEqual([]);
   });
 
-  it("fails and holds nothing when play throws", async () => {
+  it("fails and releases every resource when play throws", async () => {
     expoAudio.playError = new Error("Session activation failed");
 
     const { listener } = await playClip();
@@ -167,7 +167,7 @@ describe("replay", () => {
     expect([first.context.state, second.context.state]).toEqual(["closed", "running"]);
   });
 
-  it("fails and holds nothing when there are no samples", async () => {
+  it("fails and releases every resource when there are no samples", async () => {
     const { listener } = await playSamples(new Float32Array());
 
     expect(listener.onError).toHaveBeenCalledTimes(1);

@@ -2,5 +2,5 @@ import { useAppData } from "./useAppStore";
 
 /** True once writes have failed repeatedly, until all of them have succeeded. */
 export function useIsSaveFailing(): boolean {
-  return useAppData("isSaveFailing");
+  return useAppData((data) => data.isSaveFailing);
 }

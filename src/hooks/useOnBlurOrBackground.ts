@@ -2,17 +2,17 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { AppState } from "react-native";
 
-/** Calls `onLeave`, which must be stable, when the screen loses focus, unmounts or is backgrounded. */
-export function useOnLeave(onLeave: () => void): void {
+/** Calls `callback`, which must be stable, when the screen loses focus, unmounts or is backgrounded. */
+export function useOnBlurOrBackground(callback: () => void): void {
   useFocusEffect(
     useCallback(() => {
       const subscription = AppState.addEventListener("change", (status) => {
-        if (status === "background") onLeave();
+        if (status === "background") callback();
       });
       return () => {
         subscription.remove();
-        onLeave();
+        callback();
       };
-    }, [onLeave]),
+    }, [callback]),
   );
 }
