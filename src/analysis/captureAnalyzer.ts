@@ -10,7 +10,7 @@ const METER_MIN_DB = -60;
 const METER_MAX_DB = -15;
 const METER_FRAME_COUNT = 3;
 
-/** Analyzes one capture while it arrives. The size of the chunks does not affect any result. */
+/** Analyzes one capture incrementally. The size of the chunks does not affect any result. */
 export class CaptureAnalyzer {
   private readonly recording = new Recording((MAX_CAPTURE_DURATION_MS * SAMPLE_RATE_HZ) / 1000);
   private readonly liveTracker = new LiveTracker();
@@ -20,7 +20,7 @@ export class CaptureAnalyzer {
   pushSamples(samples: Float32Array): CaptureProgress {
     if (!this.stopReason) {
       this.recording.appendSamples(samples, () => {
-        this.stopReason = this.followLatestFrame();
+        this.stopReason = this.processLatestFrame();
         return this.stopReason !== null;
       });
     }
@@ -41,7 +41,7 @@ export class CaptureAnalyzer {
     return this.recording.getSamples();
   }
 
-  private followLatestFrame(): StopReason | null {
+  private processLatestFrame(): StopReason | null {
     const { frames, levels } = this.recording;
     this.liveTracker.updateTrack(frames, levels);
     if (this.recording.isFull()) return "durationLimit";

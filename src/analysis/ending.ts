@@ -1,4 +1,7 @@
 import { ENDING_WINDOW_MS, MONOTONE_THRESHOLD_SEMITONES } from "./constants";
+import { findRuns } from "./frame";
+import { isVoiced } from "./pitchContour";
+import { groupRuns } from "./speechRuns";
 import { computeMedian } from "./statistics";
 import type { DetectedEnding, EndingDirection, PitchContour } from "./types";
 
@@ -16,6 +19,10 @@ const LOW_TAIL_SEMITONES = -4;
 
 const MONOTONE_MAX_CHANGE_SEMITONES = 1.5;
 
+/** A short last phrase after a long gap is either a filler ("um") or a delayed last word. */
+const DETACHED_PHRASE_GAP_MS = 700;
+const MAX_DETACHED_PHRASE_MS = 500;
+
 export interface Ending {
   detectedEnding: DetectedEnding;
   endingChangeSemitones: number;
@@ -23,7 +30,7 @@ export interface Ending {
 
 export const UNMEASURED_ENDING: Ending = { detectedEnding: "none", endingChangeSemitones: 0 };
 
-interface PitchPoint {
+interface FitPoint {
   timeSeconds: number;
   semitones: number;
 }
@@ -35,7 +42,7 @@ function classifySlope(semitonesPerSecond: number): EndingDirection {
 }
 
 /** The Theil–Sen estimator: the median slope of all pairs, which a few stray frames cannot move. */
-function fitSlope(points: PitchPoint[]): number {
+function fitSlope(points: FitPoint[]): number {
   const slopes = points.flatMap((from, index) =>
     points
       .slice(index + 1)
@@ -44,7 +51,7 @@ function fitSlope(points: PitchPoint[]): number {
   return computeMedian(slopes);
 }
 
-function selectEndingWindow({ semitones, hopMs }: PitchContour): PitchPoint[] {
+function selectEndingWindow({ semitones, hopMs }: PitchContour): FitPoint[] {
   return semitones
     .slice(-ENDING_WINDOW_MS / hopMs)
     .flatMap((value, index) =>
@@ -66,7 +73,7 @@ function isLargeMovement(values: number[]): boolean {
 }
 
 /** Returns the points from the last turn that starts a large movement, or all without such a turn. */
-function selectFinalMovement(points: PitchPoint[]): PitchPoint[] {
+function selectFinalMovement(points: FitPoint[]): FitPoint[] {
   const values = points.map((point) => point.semitones);
   const turnIndexes = [Math.min(...values), Math.max(...values)]
     .map((extreme) => values.lastIndexOf(extreme))
@@ -75,7 +82,7 @@ function selectFinalMovement(points: PitchPoint[]): PitchPoint[] {
 }
 
 /** Classifies the line fitted to the final 400 ms of `contour`. */
-export function measureEnding(contour: PitchContour, livelinessSemitones: number): Ending {
+function fitEnding(contour: PitchContour, livelinessSemitones: number): Ending {
   const windowPoints = selectEndingWindow(contour);
   if (windowPoints.length < MIN_FIT_FRAME_COUNT) return UNMEASURED_ENDING;
   const points = selectFinalMovement(windowPoints);
@@ -86,4 +93,25 @@ export function measureEnding(contour: PitchContour, livelinessSemitones: number
     livelinessSemitones < MONOTONE_THRESHOLD_SEMITONES &&
     Math.abs(endingChangeSemitones) < MONOTONE_MAX_CHANGE_SEMITONES;
   return { detectedEnding: isMonotone ? "level" : classifySlope(slope), endingChangeSemitones };
+}
+
+/** Returns the speech before a short, detached last phrase, or null without such a phrase. */
+function removeDetachedPhrase({ hopMs, semitones }: PitchContour): PitchContour | null {
+  const phrases = groupRuns(findRuns(semitones.map(isVoiced)), DETACHED_PHRASE_GAP_MS / hopMs);
+  if (phrases.length < 2) return null;
+  const [previousRuns, lastRuns] = phrases.slice(-2);
+  const previousEndIndex = previousRuns[previousRuns.length - 1].endIndex;
+  const lastFrameCount = semitones.length - lastRuns[0].startIndex;
+  const isShort =
+    lastFrameCount * hopMs <= MAX_DETACHED_PHRASE_MS && lastFrameCount < previousEndIndex;
+  return isShort ? { hopMs, semitones: semitones.slice(0, previousEndIndex) } : null;
+}
+
+/** Measures the ending of `contour`. It is "none" if it depends on a detached last phrase. */
+export function measureEnding(contour: PitchContour, livelinessSemitones: number): Ending {
+  const ending = fitEnding(contour, livelinessSemitones);
+  const precedingContour = removeDetachedPhrase(contour);
+  if (!precedingContour) return ending;
+  const precedingEnding = fitEnding(precedingContour, livelinessSemitones);
+  return precedingEnding.detectedEnding === ending.detectedEnding ? ending : UNMEASURED_ENDING;
 }

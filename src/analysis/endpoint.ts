@@ -5,15 +5,15 @@ import { findSpeechBoundary, isAudible } from "./speechExtent";
 import type { StopReason } from "./types";
 import { findUntrackedSyllable } from "./untrackedSyllable";
 
-/** The edges of speech are too faint to detect, so a measured silence is about this much too long. */
-const FAINT_EDGES_MS = 160;
+/** Speech onsets and offsets lie below the level thresholds, which lengthens a silence this much. */
+const SPEECH_EDGE_MARGIN_MS = 160;
 
-/** A timeout waits this long for a sound that is under way, such as a breath, to turn into speech. */
+/** The longest deferral of a timeout during a sound, such as a breath, that may precede speech. */
 const MAX_DEFERRAL_MS = 800;
 const RECENT_FRAME_COUNT = 6;
 const MIN_AUDIBLE_FRAME_COUNT = 2;
 
-function isSoundUnderWay(frames: readonly Frame[], levels: ReferenceLevels): boolean {
+function hasRecentSound(frames: readonly Frame[], levels: ReferenceLevels): boolean {
   const audibleFrames = frames
     .slice(-RECENT_FRAME_COUNT)
     .filter((frame) => isAudible(frame, levels));
@@ -26,7 +26,7 @@ function hasExpired(
   levels: ReferenceLevels,
 ): boolean {
   const overdueMs = getFrameCenterMs(frames.length) - deadlineMs;
-  return overdueMs >= MAX_DEFERRAL_MS || (overdueMs >= 0 && !isSoundUnderWay(frames, levels));
+  return overdueMs >= MAX_DEFERRAL_MS || (overdueMs >= 0 && !hasRecentSound(frames, levels));
 }
 
 /** Decides whether silence has ended the capture. `voicedRange` is null before any speech. */
@@ -43,6 +43,7 @@ export function findTimeout(
   const speechEndMs = getFrameCenterMs(
     findSpeechBoundary(frames, levels, voicedRange.endIndex - 1, 1),
   );
-  if (!hasExpired(speechEndMs + FAINT_EDGES_MS + SILENCE_TIMEOUT_MS, frames, levels)) return null;
+  if (!hasExpired(speechEndMs + SPEECH_EDGE_MARGIN_MS + SILENCE_TIMEOUT_MS, frames, levels))
+    return null;
   return findUntrackedSyllable(frames.slice(-timeoutFrameCount), levels) ? null : "silenceTimeout";
 }

@@ -10,7 +10,7 @@ const FRICATIVE_BAND_LOW_HZ = 3000;
 
 /**
  * An overdamped low-pass with poles near 200 and 1000 Hz. Its 6 dB per octave slope favours the
- * lowest harmonics, which stay periodic in a fast glide, and keeps a formant from passing as pitch.
+ * lowest harmonics, which stay periodic in a fast glide, and suppresses formant candidates.
  */
 const TILT_CUTOFF_HZ = 450;
 const TILT_QUALITY = 0.37;

@@ -4,6 +4,11 @@ import { createPitchContour, isVoiced } from "./pitchContour";
 import { trackPitch } from "./pitchTracker";
 import type { ReferenceLevels } from "./referenceLevels";
 import { DISTANT_PHRASE_DB, MAX_PHRASE_GAP_FRAME_COUNT } from "./speechRuns";
+import {
+  CONTINUATION_RANGE_DB,
+  MAX_CONTINUATION_GAP_FRAME_COUNT,
+  trackQuietPitch,
+} from "./trailingPhrase";
 import type { PitchContour } from "./types";
 
 /** Only the latest frames are tracked, so that an update's cost does not grow with the capture. */
@@ -13,7 +18,7 @@ const UPDATE_INTERVAL_FRAME_COUNT = 3;
 /** A frame's pitch is revised until this many later frames have arrived. */
 const PROVISIONAL_FRAME_COUNT = 6;
 
-/** The pitch of these earlier frames tells the tracker how high the voice is. */
+/** The pitch of these earlier frames gives the tracker the speaker's median. */
 const HISTORY_FRAME_COUNT = 50;
 
 export const MAX_LIVE_ENTRY_COUNT = 128;
@@ -26,7 +31,25 @@ function canExtendPhrase(phrase: Phrase, frameIndex: number): boolean {
   return frameIndex - phrase.endIndex <= MAX_PHRASE_GAP_FRAME_COUNT;
 }
 
-/** Follows the pitch and the extent of the speech while a capture is running. */
+function canContinueSentence(previousPhrase: Phrase | undefined, frameIndex: number): boolean {
+  return (
+    previousPhrase !== undefined &&
+    frameIndex - previousPhrase.endIndex <= MAX_CONTINUATION_GAP_FRAME_COUNT
+  );
+}
+
+function reachesSpeechLevel(
+  phrase: Phrase,
+  previousPhrase: Phrase | undefined,
+  levels: ReferenceLevels,
+): boolean {
+  const rangeDb = canContinueSentence(previousPhrase, phrase.startIndex)
+    ? CONTINUATION_RANGE_DB
+    : DISTANT_PHRASE_DB;
+  return phrase.peakDb > levels.peakDb - rangeDb;
+}
+
+/** Tracks the pitch and the extent of the speech while a capture is running. */
 export class LiveTracker {
   private readonly f0Hz: (number | null)[] = [];
   private finalFrameCount = 0;
@@ -36,11 +59,7 @@ export class LiveTracker {
   updateTrack(frames: readonly Frame[], levels: ReferenceLevels): void {
     if (frames.length % UPDATE_INTERVAL_FRAME_COUNT !== 0) return;
     const windowStartIndex = Math.max(0, frames.length - WINDOW_FRAME_COUNT);
-    const windowF0Hz = trackPitch(
-      frames.slice(windowStartIndex),
-      levels,
-      this.f0Hz.slice(-HISTORY_FRAME_COUNT).filter(isVoiced),
-    );
+    const windowF0Hz = this.trackWindow(frames.slice(windowStartIndex), levels);
     this.f0Hz.length = this.finalFrameCount;
     this.f0Hz.push(...windowF0Hz.slice(this.finalFrameCount - windowStartIndex));
 
@@ -49,10 +68,10 @@ export class LiveTracker {
       if (this.f0Hz[frameIndex] !== null)
         this.addVoicedFrame(frameIndex, frames[frameIndex].voiceBandDb);
     }
-    // What passed for speech in a quiet room is dropped when the learner's louder voice arrives.
+    // A background phrase is removed once the learner's louder voice raises the peak.
     this.phrases = this.phrases.filter(
-      (phrase) =>
-        phrase.peakDb > levels.peakDb - DISTANT_PHRASE_DB ||
+      (phrase, index, phrases) =>
+        reachesSpeechLevel(phrase, phrases[index - 1], levels) ||
         canExtendPhrase(phrase, this.finalFrameCount),
     );
   }
@@ -74,6 +93,19 @@ export class LiveTracker {
     for (let index = startIndex; index < this.f0Hz.length; index += stride)
       sampledF0Hz.push(this.f0Hz[index]);
     return createPitchContour(sampledF0Hz, stride * FRAME_HOP_MS);
+  }
+
+  /** Tracks at the normal level and, if that finds no voice shortly after speech, at a lower one. */
+  private trackWindow(windowFrames: readonly Frame[], levels: ReferenceLevels): (number | null)[] {
+    const earlierPitchesHz = this.f0Hz.slice(-HISTORY_FRAME_COUNT).filter(isVoiced);
+    const f0Hz = trackPitch(windowFrames, levels, earlierPitchesHz);
+    const lastPhrase = this.phrases[this.phrases.length - 1];
+    if (f0Hz.some(isVoiced) || !canContinueSentence(lastPhrase, this.finalFrameCount)) return f0Hz;
+    const historyStartIndex = Math.max(0, lastPhrase.endIndex - HISTORY_FRAME_COUNT);
+    const phrasePitchesHz = this.f0Hz
+      .slice(historyStartIndex, lastPhrase.endIndex)
+      .filter(isVoiced);
+    return trackQuietPitch(windowFrames, levels, phrasePitchesHz, CONTINUATION_RANGE_DB);
   }
 
   private addVoicedFrame(frameIndex: number, levelDb: number): void {

@@ -5,7 +5,7 @@ import { selectSpeechRuns } from "./speechRuns";
 import { computeMedian } from "./statistics";
 
 /** Further below the peak, a room's reverberation outweighs the voice. */
-const VOICING_RANGE_DB = 23;
+export const VOICING_RANGE_DB = 23;
 const VOICING_NOISE_MARGIN_DB = 4;
 
 /**

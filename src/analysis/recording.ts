@@ -45,12 +45,12 @@ export class Recording {
     return this.buffer.subarray(0, this.sampleCount);
   }
 
-  analyzeUtterance(isCutOff: boolean): UtteranceAnalysis {
+  analyzeUtterance(isTruncated: boolean): UtteranceAnalysis {
     const hasSignal = this.getSamples().some((sample) => sample !== 0);
-    return { hasSignal, ...analyzeFrames(this.frames, this.levels, isCutOff) };
+    return { hasSignal, ...analyzeFrames(this.frames, this.levels, isTruncated) };
   }
 
-  /** Clips to full scale and replaces NaN, which would otherwise stay in the filters for good. */
+  /** Clips to full scale and replaces NaN, which would otherwise persist in the filter state. */
   private storeSamples(samples: Float32Array): void {
     const { buffer, sampleCount } = this;
     const { length } = samples;

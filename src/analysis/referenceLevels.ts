@@ -9,11 +9,11 @@ const MAINS_HARMONICS_HZ = [100, 120, 150, 180];
 const MAINS_TOLERANCE_FRACTION = 0.015;
 const HUM_FRAME_COUNT = 8;
 
-/** The levels against which each frame is judged, so that microphone gain does not matter. */
+/** The levels with which each frame is compared, so that microphone gain does not matter. */
 export interface ReferenceLevels {
   /** The highest sustained voice-band level of periodic sound. */
   peakDb: number;
-  /** The lowest levels of the background, or null while only voice has been heard. */
+  /** The lowest levels of the background, or null while only voice has occurred. */
   noiseFloor: BandLevels | null;
 }
 
@@ -69,7 +69,7 @@ export function updateReferenceLevels(
   levels: ReferenceLevels,
   frames: readonly Frame[],
 ): ReferenceLevels {
-  // A Bluetooth microphone starts with zeros, which say nothing about the room.
+  // A Bluetooth microphone starts with zeros, which do not measure the noise floor.
   const hasZeros = frames
     .slice(-NOISE_FRAME_COUNT)
     .some((frame) => frame.voiceBandDb === SILENCE_DB);

@@ -1,10 +1,10 @@
-/** Tells the learner's voice from other periodic sound: taps, echoes and distant voices. */
+/** Separates the learner's voice from other periodic sound: taps, echoes and distant voices. */
 import { countFrames, findPeakDb, getVoiceLevelsDb, type Frame, type FrameRange } from "./frame";
 
 const MIN_RUN_FRAME_COUNT = 2;
 
 /** A short or unclear run this far below the peak is an echo or noise. */
-const FAINT_RUN_DB = 19;
+const LOW_LEVEL_RUN_DB = 19;
 const SHORT_RUN_FRAME_COUNT = 5;
 
 /** An impulse loses at least this much in each frame after its attack. */
@@ -21,7 +21,7 @@ const MAX_SYLLABLE_GAP_FRAME_COUNT = 8;
 /** A gap of more than 300 ms separates two phrases. */
 export const MAX_PHRASE_GAP_FRAME_COUNT = 15;
 
-/** A phrase that never comes this close to the peak is someone else's voice. */
+/** A phrase that stays this far below the peak is another voice; see also `trailingPhrase.ts`. */
 export const DISTANT_PHRASE_DB = 13;
 
 /** Low rumble passes YIN's threshold in a few frames by chance. */
@@ -32,8 +32,9 @@ export interface VoicedRun extends FrameRange {
   clearFrameCount: number;
 }
 
-function groupRuns(runs: VoicedRun[], maxGapFrameCount: number): VoicedRun[][] {
-  const groups: VoicedRun[][] = [];
+/** Splits `runs` at each gap of more than `maxGapFrameCount`. */
+export function groupRuns<Run extends FrameRange>(runs: Run[], maxGapFrameCount: number): Run[][] {
+  const groups: Run[][] = [];
   runs.forEach((run, index) => {
     if (index === 0 || run.startIndex - runs[index - 1].endIndex > maxGapFrameCount)
       groups.push([]);
@@ -46,7 +47,7 @@ function countClearFrames(runs: VoicedRun[]): number {
   return runs.reduce((total, run) => total + run.clearFrameCount, 0);
 }
 
-/** Whether the sound in `range` only dies away, like a tap or a knock. */
+/** Whether the sound in `range` only decays, like a tap or a knock. */
 export function isImpulse(frames: readonly Frame[], range: FrameRange): boolean {
   const levelsDb = getVoiceLevelsDb(frames, range);
   const decayDb = levelsDb
@@ -55,9 +56,9 @@ export function isImpulse(frames: readonly Frame[], range: FrameRange): boolean 
   return decayDb.length > 1 && decayDb.every((lossDb) => lossDb > IMPULSE_DECAY_DB);
 }
 
-function isFaint(frames: readonly Frame[], run: VoicedRun, peakDb: number): boolean {
-  const isDoubtful = run.clearFrameCount === 0 || countFrames(run) < SHORT_RUN_FRAME_COUNT;
-  return isDoubtful && findPeakDb(frames, run) < peakDb - FAINT_RUN_DB;
+function isLowLevelRun(frames: readonly Frame[], run: VoicedRun, peakDb: number): boolean {
+  const isLowConfidence = run.clearFrameCount === 0 || countFrames(run) < SHORT_RUN_FRAME_COUNT;
+  return isLowConfidence && findPeakDb(frames, run) < peakDb - LOW_LEVEL_RUN_DB;
 }
 
 function isVowel(frames: readonly Frame[], run: FrameRange): boolean {
@@ -77,7 +78,7 @@ export function selectSpeechRuns(
     (run) =>
       countFrames(run) >= MIN_RUN_FRAME_COUNT &&
       !isImpulse(frames, run) &&
-      !isFaint(frames, run, peakDb),
+      !isLowLevelRun(frames, run, peakDb),
   );
   const syllableRuns = groupRuns(plausibleRuns, MAX_SYLLABLE_GAP_FRAME_COUNT)
     .filter((neighbours) => neighbours.some((run) => isVowel(frames, run)))

@@ -1,14 +1,8 @@
-/** Returns the interpolated quantile of non-empty `values`, for `fraction` from 0 to 1. */
-export function computeQuantile(values: readonly number[], fraction: number): number {
-  const sortedValues = Float64Array.from(values).sort();
-  const position = fraction * (sortedValues.length - 1);
-  const lowerValue = sortedValues[Math.floor(position)];
-  const upperValue = sortedValues[Math.ceil(position)];
-  return lowerValue + (upperValue - lowerValue) * (position % 1);
-}
-
+/** Returns the median of non-empty `values`. */
 export function computeMedian(values: readonly number[]): number {
-  return computeQuantile(values, 0.5);
+  const sortedValues = Float64Array.from(values).sort();
+  const middleIndex = (sortedValues.length - 1) / 2;
+  return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
 }
 
 /** Returns the population standard deviation, or 0 for empty `values`. */

@@ -3,27 +3,27 @@ import { measureEnding, UNMEASURED_ENDING, type Ending } from "./ending";
 import { convertToTimeRange, type Frame, type FrameRange } from "./frame";
 import { findPauses } from "./pauses";
 import { createPitchContour, isVoiced } from "./pitchContour";
-import { trackPitch } from "./pitchTracker";
 import type { ReferenceLevels } from "./referenceLevels";
 import { findSpeechBoundary } from "./speechExtent";
 import { computeStandardDeviation } from "./statistics";
+import { trackSpeech } from "./trailingPhrase";
 import type { UtteranceAnalysis } from "./types";
 import { findUntrackedSyllable } from "./untrackedSyllable";
 
-/** Speech that was voiced within 300 ms of a cut-off may have been in a consonant. */
+/** Speech that was voiced within 300 ms of the duration limit may continue after a consonant. */
 const MIN_FINISHED_FRAME_COUNT = 15;
 
 /** A sound within 500 ms of the last voicing may be the last syllable. */
 const LAST_SYLLABLE_FRAME_COUNT = 25;
 
 /** Whether `ending` describes the end of the speech, given the frames after the last voiced one. */
-function isEndingHeard(
+function isEndingMeasurable(
   ending: Ending,
   trailingFrames: Frame[],
   levels: ReferenceLevels,
-  isCutOff: boolean,
+  isTruncated: boolean,
 ): boolean {
-  if (isCutOff && trailingFrames.length < MIN_FINISHED_FRAME_COUNT) return false;
+  if (isTruncated && trailingFrames.length < MIN_FINISHED_FRAME_COUNT) return false;
   const untrackedSyllable = findUntrackedSyllable(
     trailingFrames.slice(0, LAST_SYLLABLE_FRAME_COUNT),
     levels,
@@ -44,13 +44,13 @@ function includeConsonants(
   };
 }
 
-/** Analyzes a whole capture. `isCutOff` says that the duration limit ended it. */
+/** Analyzes a whole capture. `isTruncated` is true if the duration limit ended it. */
 export function analyzeFrames(
   frames: readonly Frame[],
   levels: ReferenceLevels,
-  isCutOff: boolean,
+  isTruncated: boolean,
 ): Omit<UtteranceAnalysis, "hasSignal"> {
-  const f0Hz = trackPitch(frames, levels);
+  const { f0Hz, hasAmbiguousTail } = trackSpeech(frames, levels);
   const contour = createPitchContour(f0Hz, FRAME_HOP_MS);
   const livelinessSemitones = computeStandardDeviation(contour.semitones.filter(isVoiced));
   const pitch = {
@@ -70,9 +70,11 @@ export function analyzeFrames(
   };
   const ending = measureEnding(contour, livelinessSemitones);
   const trailingFrames = frames.slice(voicedRange.endIndex);
+  const hasEnding =
+    !hasAmbiguousTail && isEndingMeasurable(ending, trailingFrames, levels, isTruncated);
   return {
     ...pitch,
-    ...(isEndingHeard(ending, trailingFrames, levels, isCutOff) ? ending : UNMEASURED_ENDING),
+    ...(hasEnding ? ending : UNMEASURED_ENDING),
     speechSpan: convertToTimeRange(includeConsonants(frames, levels, voicedRange)),
     voicedSpan: convertToTimeRange(voicedRange),
     pauses: findPauses(frames, levels, f0Hz, voicedRange),

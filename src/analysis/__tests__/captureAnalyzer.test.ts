@@ -34,7 +34,7 @@ describe("automatic stop", () => {
     ["a quiet room", createRecording(500, SENTENCE, 2500)],
     ["a tap", createRecording(500, SENTENCE, 600, createTap(300), 2000)],
     ["mains hum", mixSamples(createRecording(500, SENTENCE, 2500), createHum(4000, 60))],
-  ])("comes 1.2 to 1.5 s after speech that is followed by %s", (_, samples) => {
+  ])("occurs 1.2 to 1.5 s after speech that is followed by %s", (_, samples) => {
     const { stopReason, stopMs } = runCapture(samples);
 
     expect(stopReason).toBe("silenceTimeout");
@@ -42,32 +42,32 @@ describe("automatic stop", () => {
     expect(stopMs - 1500).toBeLessThanOrEqual(1500);
   });
 
-  it("does not come in a hesitation of 1 s", () => {
+  it("does not occur in a hesitation of 1 s", () => {
     expect(runCapture(createRecording(300, SENTENCE, 1000, SENTENCE)).stopReason).toBeNull();
   });
 
-  it("does not come while loud speech has no pitch", () => {
+  it("does not occur while loud speech has no pitch", () => {
     const samples = createRecording(300, SENTENCE, 900, createCreak(300), 700, createCreak(300));
 
     expect(runCapture(samples).stopReason).toBeNull();
   });
 
-  it("comes after 5 s without speech", () => {
+  it("occurs after 5 s without speech", () => {
     expect(runCapture(createRecording(6000))).toMatchObject({
       stopReason: "noSpeechTimeout",
       stopMs: 5000,
     });
   });
 
-  it("does not take hum before the speech for speech", () => {
+  it("does not classify leading hum as speech", () => {
     expect(runCapture(createHum(6000, 50)).stopReason).toBe("noSpeechTimeout");
   });
 
-  it("does not cut off speech that starts just before 5 s", () => {
+  it("does not truncate speech that starts just before 5 s", () => {
     expect(runCapture(createRecording(4940, SENTENCE)).stopReason).toBeNull();
   });
 
-  it("comes at 10 s while speech continues", () => {
+  it("occurs at 10 s while speech continues", () => {
     expect(runCapture(LONG_SPEECH)).toMatchObject({ stopReason: "durationLimit", stopMs: 10_000 });
   });
 
@@ -81,14 +81,14 @@ describe("automatic stop", () => {
 });
 
 describe("analysis", () => {
-  it("draws speech that is cut off at 10 s, but gives it no ending", () => {
+  it("returns a contour but no ending for speech that is truncated at 10 s", () => {
     const analysis = runCapture(LONG_SPEECH).analyzer.getAnalysis();
 
     expect(analysis.contour.semitones.length).toBeGreaterThan(490);
     expect(analysis.detectedEnding).toBe("none");
   });
 
-  it("judges speech that finished shortly before 10 s", () => {
+  it("classifies speech that finished shortly before 10 s", () => {
     const samples = createRecording(400, LONG_SPEECH.subarray(0, 9 * SENTENCE.length), 700);
 
     expect(runCapture(samples).analyzer.getAnalysis().detectedEnding).toBe("rising");
@@ -97,7 +97,7 @@ describe("analysis", () => {
   it.each([
     ["only zeros", createSilence(500), false],
     ["a quiet room", createRecording(500), true],
-  ])("tells whether a microphone that delivers %s has a signal", (_, samples, expectedSignal) => {
+  ])("detects whether a microphone that delivers %s has a signal", (_, samples, expectedSignal) => {
     expect(runCapture(samples).analyzer.getAnalysis().hasSignal).toBe(expectedSignal);
   });
 

@@ -32,7 +32,7 @@ it("ignores the pitch before the final 400 ms", () => {
 it.each([
   [4, "none"],
   [5, "rising"],
-])("answers %d voiced frames in the window with %s", (frameCount, expectedEnding) => {
+])("classifies %d voiced frames in the window as %s", (frameCount, expectedEnding) => {
   const gap = new Array<null>(20).fill(null);
 
   expect(detectEnding([...createRamp(20, 0, 0), ...gap, ...createRamp(frameCount, 0, 2)])).toBe(
@@ -63,7 +63,7 @@ it("ignores an upturn that stays far below the median", () => {
 it.each([
   [1.4, "level"],
   [1.6, "rising"],
-])("calls a monotone voice that ends %d semitones higher %s", (change, expectedEnding) => {
+])("classifies a monotone voice that ends %d semitones higher as %s", (change, expectedEnding) => {
   expect(detectEnding(createRamp(20, 0, change), 0.9)).toBe(expectedEnding);
 });
 

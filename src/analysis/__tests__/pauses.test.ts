@@ -31,11 +31,11 @@ it.each([170, 400, 1000])("locates a pause of %d ms", (pauseMs) => {
   expectRange(pauses[0], 800, 800 + pauseMs);
 });
 
-it("takes a 120 ms closure for no pause", () => {
+it("detects no pause in a 120 ms closure", () => {
   expect(analyzeSamples(createGapRecording(120)).pauses).toEqual([]);
 });
 
-it("takes a long, quiet fricative for no pause", () => {
+it("detects no pause in a long, quiet fricative", () => {
   expect(analyzeSamples(createGapRecording(createFricative(250, -35))).pauses).toEqual([]);
 });
 
@@ -46,13 +46,13 @@ it("counts a pause with a breath inside it once", () => {
   expectRange(pauses[0], 800, 1400);
 });
 
-it("finds a pause in noise 18 dB below the voice", () => {
+it("detects a pause in noise 18 dB below the voice", () => {
   const noisy = mixSamples(createGapRecording(300), createNoise(2100, -18));
 
   expect(analyzeSamples(noisy).pauses).toHaveLength(1);
 });
 
-it("finds a pause in noise that follows a Bluetooth microphone's leading zeros", () => {
+it("detects a pause in noise that follows a Bluetooth microphone's leading zeros", () => {
   const noisy = mixSamples(createGapRecording(300), createNoise(2100, -18));
 
   expect(analyzeSamples(concatenateSamples(createSilence(500), noisy)).pauses).toHaveLength(1);
@@ -73,13 +73,13 @@ it("keeps a 70 ms first word in the voiced span", () => {
   expectRange(analyzeSamples(samples).voicedSpan, 300, 1070);
 });
 
-it("finds the pause after a 70 ms first word", () => {
+it("detects the pause after a 70 ms first word", () => {
   const samples = createRecording(300, createVowel(200, 0, [70, 2]), 400, WORD, 500);
 
   expect(analyzeSamples(samples).pauses).toHaveLength(1);
 });
 
-it("leaves a tap before the speech out of the speech span", () => {
+it("excludes a tap before the speech from the speech span", () => {
   const samples = createRecording(300, createTap(250), 350, WORD, 500);
 
   expectRange(analyzeSamples(samples).speechSpan, 800, 1300);

@@ -36,7 +36,7 @@ it("gives the contour one entry for each frame of the voiced span", () => {
 it.each([
   [6.4, false],
   [7.4, true],
-])("judges a glide of %d semitones as lively: %s", (rangeSemitones, expectedLively) => {
+])("classifies a glide of %d semitones as lively: %s", (rangeSemitones, expectedLively) => {
   const vowel = createVowel(200, 0, [1000, rangeSemitones]);
 
   expect(analyzeSamples(createRecording(300, vowel, 300)).lively).toBe(expectedLively);

@@ -45,7 +45,7 @@ function expectFiniteResults(samples: Float32Array): void {
   expect(analyzer.getSamples().every((sample) => Math.abs(sample) <= 1)).toBe(true);
 }
 
-it("gives the same verdict at any gain, clipping included", () => {
+it("returns the same verdict at any gain, clipping included", () => {
   fc.assert(
     fc.property(
       endingCase,
@@ -60,7 +60,7 @@ it("gives the same verdict at any gain, clipping included", () => {
   );
 });
 
-it("gives the same verdict at any voice height", () => {
+it("returns the same verdict at any voice height", () => {
   fc.assert(
     fc.property(
       endingCase,
@@ -75,7 +75,7 @@ it("gives the same verdict at any voice height", () => {
   );
 });
 
-it("gives the same verdict after any leading silence", () => {
+it("returns the same verdict after any leading silence", () => {
   fc.assert(
     fc.property(
       endingCase,
@@ -93,7 +93,7 @@ it("gives the same verdict after any leading silence", () => {
   );
 });
 
-it("gives identical results for any chunk size", () => {
+it("returns identical results for any chunk size", () => {
   const samples = createRecording(300, createSentence(190, 7), 1600);
   const reference = streamChunks(samples, samples.length);
 

@@ -1,4 +1,4 @@
-/** Deterministic signals for the analyzer's tests: a source-filter voice, and what disturbs it. */
+/** Deterministic signals for the analyzer's tests: a source-filter voice, and interfering sounds. */
 import { applyGain, concatenateSamples, createSilence } from "../../../scripts/audio/sampleEditing";
 import { SAMPLE_RATE_HZ } from "../constants";
 
@@ -124,7 +124,7 @@ export function createRumble(durationMs: number): Float32Array {
   return createBandNoise(durationMs, 0, 300);
 }
 
-/** A knock on the phone: one resonance that dies away. */
+/** A knock on the phone: one resonance that decays exponentially. */
 export function createTap(frequencyHz: number): Float32Array {
   return createSilence(150).map((_, index) => {
     const seconds = index / SAMPLE_RATE_HZ;
