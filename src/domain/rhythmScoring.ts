@@ -40,6 +40,11 @@ function sumDurationsMs(ranges: readonly TimeRange[]): number {
   return ranges.reduce((total, range) => total + getDurationMs(range), 0);
 }
 
+/** Returns `timeMs` less the duration of those of `pauses` that end by then. */
+export function computeSpeakingTimeMs(timeMs: number, pauses: readonly TimeRange[]): number {
+  return timeMs - sumDurationsMs(pauses.filter((pause) => pause.endMs <= timeMs));
+}
+
 function classifySpeed(speedRatio: number): SpeedCategory {
   if (speedRatio < 1 - SPEED_TOLERANCE) return "slow";
   if (speedRatio > 1 + SPEED_TOLERANCE) return "fast";
@@ -53,8 +58,8 @@ function positionPauses(
 ): PositionedPause[] {
   const modelSpeakingMs = sentence.modelDurationMs - sumDurationsMs(sentence.pauses);
   const learnerSpeakingMs = getDurationMs(voicedSpan) - sumDurationsMs(pauses);
-  return pauses.map((pause, index) => {
-    const speakingMs = pause.startMs - voicedSpan.startMs - sumDurationsMs(pauses.slice(0, index));
+  return pauses.map((pause) => {
+    const speakingMs = computeSpeakingTimeMs(pause.startMs, pauses) - voicedSpan.startMs;
     return { pause, positionMs: (speakingMs * modelSpeakingMs) / learnerSpeakingMs };
   });
 }

@@ -31,7 +31,7 @@ describe("speed", () => {
     [5000, "natural", true],
     [3340, "natural", true],
     [3320, "fast", false],
-  ])("calls a voiced span of %d ms %s", (spanMs, speedCategory, speedStar) => {
+  ])("classifies a voiced span of %d ms as %s", (spanMs, speedCategory, speedStar) => {
     expect(scoreReading([spanMs])).toMatchObject({ speedCategory, speedStar });
   });
 
@@ -68,7 +68,7 @@ describe("pauses", () => {
     expect(scoreReading([1000, 1000, 1000, 160, 1000]).pauseStar).toBe(true);
   });
 
-  it("marks a pause that is left out as missed", () => {
+  it("marks an omitted pause as missed", () => {
     expect(scoreReading([2000, 300, 1000])).toMatchObject({
       matchedPauses: [null, { startMs: 2600 }],
       pauseStar: false,

@@ -44,6 +44,15 @@ describe("an Intonation sentence", () => {
     },
   );
 
+  it.each([
+    [240, { detectedEnding: "none", endingCorrect: false, stars: 0 }],
+    [250, { detectedEnding: "rising", endingCorrect: true, stars: 2 }],
+  ])("scores a voiced span of %d ms against a 1,000 ms model as %j", (spanMs, expectedResult) => {
+    const analysis = createAnalysis({ voicedSpan: { startMs: 500, endMs: 500 + spanMs } });
+
+    expect(scoreAttempt(analysis, QUESTION).result).toMatchObject(expectedResult);
+  });
+
   it("has no Rhythm results", () => {
     expect(scoreAttempt(createAnalysis(), QUESTION)).toMatchObject({
       result: { syllablesPerSec: null, speedStar: null, pauseStar: null },
@@ -71,7 +80,7 @@ describe("a Rhythm sentence", () => {
     });
   });
 
-  it("earns nothing without speech", () => {
+  it("has no stars and no rate without speech", () => {
     const analysis = createAnalysis({
       speechSpan: null,
       voicedSpan: null,
@@ -80,7 +89,7 @@ describe("a Rhythm sentence", () => {
     });
 
     expect(scoreAttempt(analysis, PAUSED_STATEMENT)).toMatchObject({
-      result: { stars: 0 },
+      result: { stars: 0, syllablesPerSec: null },
       rhythm: null,
     });
   });
