@@ -5,6 +5,7 @@ import type { Sentence } from "@/domain/content";
 import { readAudioFile } from "./audio/readAudioFile";
 import { describeRecording } from "./evaluation/describeRecording";
 import { readSentences } from "./evaluation/readSentences";
+import { resolveArgumentPath } from "./evaluation/resolveArgumentPath";
 import { runCommand } from "./evaluation/runCommand";
 
 const USAGE = "Usage: npm run --silent analyze -- [--sentence ID] FILE...";
@@ -17,14 +18,15 @@ function findSentence(sentenceId: string): Sentence {
 
 runCommand(async () => {
   const { values, positionals: filePaths } = parseArgs({
-    options: { sentence: { type: "string" } },
+    options: { sentence: { type: "string" }, help: { type: "boolean" } },
     allowPositionals: true,
   });
+  if (values.help) return console.log(USAGE);
   if (filePaths.length === 0) throw new Error(USAGE);
   const sentence = values.sentence === undefined ? undefined : findSentence(values.sentence);
 
   for (const filePath of filePaths) {
-    await readAudioFile(filePath).then(
+    await readAudioFile(resolveArgumentPath(filePath)).then(
       (samples) =>
         console.log(JSON.stringify({ filePath, ...describeRecording(samples, sentence) })),
       (error: Error) => {

@@ -8,6 +8,7 @@ import {
   type AnalyzedClip,
 } from "./evaluation/corpusMeasures";
 import { formatTally, printFailures, reportTargets, sumTallies } from "./evaluation/measure";
+import { resolveArgumentPath } from "./evaluation/resolveArgumentPath";
 import { runCommand } from "./evaluation/runCommand";
 
 const USAGE = "Usage: npm run evaluate -- [--failures] CORPUS_DIRECTORY";
@@ -28,13 +29,15 @@ function printBreakdown(clips: AnalyzedClip[], field: "group" | "condition" | "s
 
 runCommand(async () => {
   const { values, positionals } = parseArgs({
-    options: { failures: { type: "boolean" } },
+    options: { failures: { type: "boolean" }, help: { type: "boolean" } },
     allowPositionals: true,
   });
+  if (values.help) return console.log(USAGE);
   if (positionals.length !== 1) throw new Error(USAGE);
 
+  const corpusDirectory = resolveArgumentPath(positionals[0]);
   const clips: AnalyzedClip[] = [];
-  for await (const clip of readCorpus(positionals[0])) clips.push(analyzeClip(clip));
+  for await (const clip of readCorpus(corpusDirectory)) clips.push(analyzeClip(clip));
 
   printBreakdown(clips, "group");
   printBreakdown(clips, "condition");

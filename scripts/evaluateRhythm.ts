@@ -5,13 +5,21 @@ import { ACCENTS } from "@/domain/content";
 import { readAudioFile } from "./audio/readAudioFile";
 import { printFailures, reportTargets } from "./evaluation/measure";
 import { readSentences } from "./evaluation/readSentences";
+import { resolveArgumentPath } from "./evaluation/resolveArgumentPath";
 import { RHYTHM_MEASURES, scoreReadings, type ScoredReadings } from "./evaluation/rhythmMeasures";
 import { createRoomNoise } from "./evaluation/rhythmVariants";
 import { runCommand } from "./evaluation/runCommand";
 
+const USAGE = "Usage: npm run evaluate:rhythm -- [--noise FILE]";
+
 runCommand(async () => {
-  const { values } = parseArgs({ options: { noise: { type: "string" } } });
-  const noise = values.noise ? await readAudioFile(values.noise) : createRoomNoise();
+  const { values } = parseArgs({
+    options: { noise: { type: "string" }, help: { type: "boolean" } },
+  });
+  if (values.help) return console.log(USAGE);
+  const noise = values.noise
+    ? await readAudioFile(resolveArgumentPath(values.noise))
+    : createRoomNoise();
 
   const readings: ScoredReadings[] = [];
   for (const sentence of readSentences().filter(({ section }) => section === "rhythm")) {

@@ -40,7 +40,7 @@ export function applyGain(samples: Float32Array, gainDb: number): Float32Array {
   return samples.map((sample) => sample * gain);
 }
 
-function measurePowerDb(samples: Float32Array): number {
+export function measurePowerDb(samples: Float32Array): number {
   return 10 * Math.log10(samples.reduce((sum, sample) => sum + sample ** 2, 0) / samples.length);
 }
 

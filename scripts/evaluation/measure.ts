@@ -29,7 +29,9 @@ export function sumTallies<Subject>(measure: Measure<Subject>, subjects: Subject
   return sum;
 }
 
+/** A tally without cases is no evidence, and meets no target. */
 export function meetsTarget({ count, total }: Tally, target: Target): boolean {
+  if (total === 0) return false;
   if ("minPercent" in target) return count * 100 >= target.minPercent * total;
   if ("maxPercent" in target) return count * 100 <= target.maxPercent * total;
   return count <= target.maxCount;
@@ -53,7 +55,10 @@ export function printFailures<Subject extends Identified>(
   for (const measure of measures) {
     const target = "maxCount" in measure.target ? { maxCount: 0 } : measure.target;
     const failedIds = subjects
-      .filter((subject) => !meetsTarget(sumTallies(measure, [subject]), target))
+      .filter((subject) => {
+        const tally = sumTallies(measure, [subject]);
+        return tally.total > 0 && !meetsTarget(tally, target);
+      })
       .map((subject) => subject.id);
     if (failedIds.length > 0) console.log(`${measure.name}: ${failedIds.join(", ")}\n`);
   }

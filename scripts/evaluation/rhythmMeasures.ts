@@ -74,12 +74,12 @@ function hasSpeedAndPauseStars({ result }: AttemptScore): boolean {
   return result.speedStar === true && result.pauseStar === true;
 }
 
-const ALWAYS = { minPercent: 100 };
+const ALL_CASES_TARGET = { minPercent: 100 };
 
 export const RHYTHM_MEASURES: Measure<ScoredReadings>[] = [
   {
     name: "Normal clip: 3 stars",
-    target: ALWAYS,
+    target: ALL_CASES_TARGET,
     tallySubject: ({ normal }) => normal.result.stars === 3,
   },
   {
@@ -99,12 +99,12 @@ export const RHYTHM_MEASURES: Measure<ScoredReadings>[] = [
   },
   {
     name: "Slow clip: slow, no speed star",
-    target: ALWAYS,
+    target: ALL_CASES_TARGET,
     tallySubject: ({ slow }) => slow.rhythm?.speedCategory === "slow" && !slow.result.speedStar,
   },
   {
     name: "No pauses, 1.3 × tempo: fast, all missed",
-    target: ALWAYS,
+    target: ALL_CASES_TARGET,
     tallySubject: ({ rushed: { rhythm } }) =>
       rhythm?.speedCategory === "fast" && rhythm.matchedPauses.every((pause) => pause === null),
   },
@@ -123,12 +123,12 @@ export const RHYTHM_MEASURES: Measure<ScoredReadings>[] = [
   },
   {
     name: "One extra pause: pause star",
-    target: ALWAYS,
+    target: ALL_CASES_TARGET,
     tallySubject: ({ oneExtraPause }) => oneExtraPause.result.pauseStar,
   },
   {
     name: "Two extra pauses: no pause star",
-    target: ALWAYS,
+    target: ALL_CASES_TARGET,
     tallySubject: ({ twoExtraPauses }) => !twoExtraPauses.result.pauseStar,
   },
 ];

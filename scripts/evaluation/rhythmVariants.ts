@@ -3,6 +3,7 @@ import { execFileSync } from "node:child_process";
 
 import { SAMPLE_RATE_HZ } from "@/analysis/constants";
 import type { Sentence } from "@/domain/content";
+import { computeSpeakingTimeMs } from "@/domain/rhythmScoring";
 
 import { concatenateSamples, createSilence, sliceSamples } from "../audio/sampleEditing";
 
@@ -34,9 +35,7 @@ export function createRoomNoise(): Float32Array {
 
 /** Returns the speaking time, pauses excluded, up to the end of a word. */
 function getSpeakingTimeMs({ words, pauses }: Sentence, wordIndex: number): number {
-  return pauses
-    .filter((pause) => pause.afterWordIndex < wordIndex)
-    .reduce((timeMs, pause) => timeMs - (pause.endMs - pause.startMs), words[wordIndex].endMs);
+  return computeSpeakingTimeMs(words[wordIndex].endMs, pauses);
 }
 
 /** Returns the indexes of the words that end without a pause, furthest from the model's pauses first. */
