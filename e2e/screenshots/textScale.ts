@@ -23,10 +23,10 @@ function scaleRenderedText(textScale: number): void {
     element.getAnimations().forEach((animation) => animation.cancel());
     const scale = getElementScale(element);
     const { fontSize, lineHeight } = getComputedStyle(element);
-    const multiply = (length: string) =>
+    const scaleLength = (length: string) =>
       length.replace(/[\d.]+/, (size) => `${Number(size) * scale}`);
     element.animate(
-      { fontSize: multiply(fontSize), lineHeight: multiply(lineHeight) },
+      { fontSize: scaleLength(fontSize), lineHeight: scaleLength(lineHeight) },
       { fill: "forwards" },
     );
   }
