@@ -45,7 +45,9 @@ export const CLIP_ASSETS = {\n${entries.join("")}};\n`;
 }
 
 export function writeLevelFiles(level: Level, content: LevelContent): void {
-  writeFileSync(`${OUTPUT_DIRECTORY}/level${level}.json`, formatLevelContent(content));
+  // Parsing also orders the keys, so that new and reread records serialize identically.
+  const parsedContent = levelContentSchema.parse(content);
+  writeFileSync(`${OUTPUT_DIRECTORY}/level${level}.json`, formatLevelContent(parsedContent));
   writeFileSync(`${OUTPUT_DIRECTORY}/level${level}Clips.ts`, formatClipAssets(content.sentences));
 }
 
