@@ -6,7 +6,7 @@ import { readAudioFile } from "./audio/readAudioFile";
 import { describeRecording } from "./evaluation/describeRecording";
 import { readSentences } from "./evaluation/readSentences";
 import { resolveArgumentPath } from "./evaluation/resolveArgumentPath";
-import { runCommand } from "./evaluation/runCommand";
+import { runCommand } from "./runCommand";
 
 const USAGE = "Usage: npm run --silent analyze -- [--sentence ID] FILE...";
 

@@ -1,45 +1,7 @@
-import { execFileSync } from "node:child_process";
-import { mkdirSync, readdirSync, readFileSync, rmSync } from "node:fs";
-import path from "node:path";
+import { exportBundle, PLATFORMS } from "./bundles/exportBundle";
+import { findBundleProblems } from "./bundles/findBundleProblems";
 
-import { z } from "zod";
-
-import { findBundleProblems, type BundleContents } from "./bundles/findBundleProblems";
-
-const REPOSITORY_ROOT = path.join(__dirname, "..");
-
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
-
-/** Bundles the production entry with `export:embed`, the command that a release build runs. */
-function exportBundle(platform: string): BundleContents {
-  const outputDirectory = path.join(REPOSITORY_ROOT, "artifacts/bundles", platform);
-  const sourceMapPath = path.join(outputDirectory, "index.js.map");
-  rmSync(outputDirectory, { recursive: true, force: true });
-  mkdirSync(outputDirectory, { recursive: true });
-
-  execFileSync(
-    process.execPath,
-    [
-      require.resolve("expo/bin/cli"),
-      "export:embed",
-      `--platform=${platform}`,
-      "--dev=false",
-      "--entry-file=index.ts",
-      `--bundle-output=${path.join(outputDirectory, "index.js")}`,
-      `--sourcemap-output=${sourceMapPath}`,
-      `--assets-dest=${outputDirectory}`,
-    ],
-    { cwd: REPOSITORY_ROOT, stdio: "inherit" },
-  );
-
-  const { sources } = sourceMapSchema.parse(JSON.parse(readFileSync(sourceMapPath, "utf8")));
-  return {
-    modulePaths: sources,
-    assetPaths: readdirSync(outputDirectory, { recursive: true, encoding: "utf8" }),
-  };
-}
-
-for (const platform of ["ios", "android"]) {
+for (const platform of PLATFORMS) {
   const problems = findBundleProblems(exportBundle(platform));
   problems.forEach((problem) => console.error(`${platform}: ${problem}`));
   if (problems.length > 0) process.exitCode = 1;

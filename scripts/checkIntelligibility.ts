@@ -10,6 +10,7 @@ import type { SourceSentence } from "./content/sources";
 import { readAllSourceSentences } from "./content/sources";
 import { recognizeFiles } from "./content/speechRecognizer";
 import { countWordErrors } from "./content/wordErrors";
+import { runCommand } from "./runCommand";
 
 const LISTED_CLIP_COUNT = 30;
 
@@ -41,4 +42,4 @@ async function main(): Promise<void> {
   await Promise.all(CLIP_VARIANTS.map((variant) => limit(reportVariant, sources, variant)));
 }
 
-void main();
+runCommand(main);

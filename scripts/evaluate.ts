@@ -9,7 +9,7 @@ import {
 } from "./evaluation/corpusMeasures";
 import { formatTally, printFailures, reportTargets, sumTallies } from "./evaluation/measure";
 import { resolveArgumentPath } from "./evaluation/resolveArgumentPath";
-import { runCommand } from "./evaluation/runCommand";
+import { runCommand } from "./runCommand";
 
 const USAGE = "Usage: npm run evaluate -- [--failures] CORPUS_DIRECTORY";
 

@@ -8,7 +8,7 @@ import { readSentences } from "./evaluation/readSentences";
 import { resolveArgumentPath } from "./evaluation/resolveArgumentPath";
 import { RHYTHM_MEASURES, scoreReadings, type ScoredReadings } from "./evaluation/rhythmMeasures";
 import { createRoomNoise } from "./evaluation/rhythmVariants";
-import { runCommand } from "./evaluation/runCommand";
+import { runCommand } from "./runCommand";
 
 const USAGE = "Usage: npm run evaluate:rhythm -- [--noise FILE]";
 

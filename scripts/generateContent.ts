@@ -28,6 +28,7 @@ import {
   readSourceLessons,
   readSourceSentences,
 } from "./content/sources";
+import { runCommand } from "./runCommand";
 
 interface Outcome {
   source: SourceSentence;
@@ -102,4 +103,4 @@ async function main(): Promise<void> {
   if (failed.length > 0) process.exitCode = 1;
 }
 
-void main();
+runCommand(main);

@@ -63,7 +63,7 @@ function measurePhrases({ tokens, stateDurations, frames, timeScale }: TimedClip
 }
 
 function buildContour(clip: TimedClip, pattern: Pattern, seed: string, emphasis: number): number[] {
-  const draw = createRandomSequence(seed);
+  const sampleRandom = createRandomSequence(seed);
   const semitones: (number | null)[] = clip.frames.map(() => null);
   const setTarget = (timeMs: number, value: number): void => {
     const frameIndex = Math.round((timeMs * clip.timeScale) / ENGINE_FRAME_MS);
@@ -73,7 +73,7 @@ function buildContour(clip: TimedClip, pattern: Pattern, seed: string, emphasis:
   measurePhrases(clip).forEach((phrase, phraseIndex, phrases) => {
     const tune = phraseIndex === phrases.length - 1 ? pattern : "continuation";
     const declination = DECLINATION_SEMITONES_PER_PHRASE * phraseIndex;
-    const targets = buildPitchTargets(phrase, tune, emphasis - declination, draw);
+    const targets = buildPitchTargets(phrase, tune, emphasis - declination, sampleRandom);
     for (const target of targets) setTarget(target.timeMs, target.semitones);
     setTarget(phrase.endMs + BOUNDARY_HOLD_MS, targets[targets.length - 1].semitones);
   });

@@ -6,7 +6,7 @@ import type { SourceLesson } from "./sources";
 
 const MIXED_LESSON_COUNT = 3;
 
-/** Deals the patterns in rotation, so every lesson has all five and no sentence is dealt twice. */
+/** Assigns the patterns round-robin, so every lesson has all five and no sentence is used twice. */
 function buildMixedLessons(level: Level, lessons: Lesson[]): Lesson[] {
   const sentenceCount = lessons[0].sentenceIds.length;
   const idsByPattern = PATTERNS.map((pattern) => {
@@ -16,14 +16,14 @@ function buildMixedLessons(level: Level, lessons: Lesson[]): Lesson[] {
       pattern,
     );
   });
-  const dealtIds = Array.from(
+  const assignedIds = Array.from(
     { length: MIXED_LESSON_COUNT * sentenceCount },
     (_, index) => idsByPattern[index % PATTERNS.length][Math.floor(index / PATTERNS.length)],
   );
 
   return Array.from({ length: MIXED_LESSON_COUNT }, (_, offset) => {
     const id = `l${level}-mixed-${offset + 1}`;
-    const ids = dealtIds.slice(offset * sentenceCount, (offset + 1) * sentenceCount);
+    const ids = assignedIds.slice(offset * sentenceCount, (offset + 1) * sentenceCount);
     const sentenceIds = shuffleIds(ids, id);
     return { id, level, section: "mixed", index: offset + 1, pattern: null, sentenceIds };
   });

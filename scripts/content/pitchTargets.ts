@@ -1,6 +1,6 @@
 import type { Pattern } from "@/domain/content";
 
-import type { DrawNumber } from "./seededRandom";
+import type { RandomSampler } from "./seededRandom";
 
 /** Times are in milliseconds on the normal clip's timeline. */
 export interface AccentTiming {
@@ -55,7 +55,7 @@ const LOWEST_PRENUCLEAR_PEAK = 2.2;
 const LOWEST_VALLEY = -0.5;
 
 /** The fractions of the emphasis by which valleys sink and a nuclear peak rises. */
-const EMPHASIS_SHARES = { valley: 0.5, nuclearPeak: 0.25 };
+const EMPHASIS_FRACTIONS = { valley: 0.5, nuclearPeak: 0.25 };
 
 /** Positions within the accented vowel, as fractions of its length. */
 const PRENUCLEAR_PEAK_POSITION: Range = [0.6, 1];
@@ -94,25 +94,31 @@ function buildHead(
   phrase: PhraseTiming,
   shape: TuneShape,
   emphasis: number,
-  draw: DrawNumber,
+  sampleRandom: RandomSampler,
 ): PitchTarget[] {
   const startsAccented = (phrase.prenuclearAccents[0] ?? phrase.nucleus).onsetMs === phrase.startMs;
-  let previous = { timeMs: phrase.startMs, semitones: startsAccented ? 1 : draw(...PREHEAD) };
-  let peak = draw(...shape.headPeak) + emphasis;
-  const lowestValley = LOWEST_VALLEY - emphasis * EMPHASIS_SHARES.valley;
+  let previous = {
+    timeMs: phrase.startMs,
+    semitones: startsAccented ? 1 : sampleRandom(...PREHEAD),
+  };
+  let peak = sampleRandom(...shape.headPeak) + emphasis;
+  const lowestValley = LOWEST_VALLEY - emphasis * EMPHASIS_FRACTIONS.valley;
   const targets = [previous];
   for (const accent of phrase.prenuclearAccents) {
     const sag = Math.min(
       (SAG_SEMITONES_PER_SECOND * (accent.onsetMs - previous.timeMs)) / 1000,
-      draw(...MAXIMUM_SAG) + emphasis * EMPHASIS_SHARES.valley,
+      sampleRandom(...MAXIMUM_SAG) + emphasis * EMPHASIS_FRACTIONS.valley,
     );
     const valley = {
       timeMs: accent.onsetMs,
       semitones: Math.max(lowestValley, previous.semitones - sag),
     };
-    previous = { timeMs: getVowelTime(accent, draw(...PRENUCLEAR_PEAK_POSITION)), semitones: peak };
+    previous = {
+      timeMs: getVowelTime(accent, sampleRandom(...PRENUCLEAR_PEAK_POSITION)),
+      semitones: peak,
+    };
     targets.push(valley, previous);
-    peak = Math.max(LOWEST_PRENUCLEAR_PEAK, peak * draw(...DOWNSTEP_RATIO));
+    peak = Math.max(LOWEST_PRENUCLEAR_PEAK, peak * sampleRandom(...DOWNSTEP_RATIO));
   }
   return targets;
 }
@@ -139,28 +145,33 @@ function buildFall(
   phrase: PhraseTiming,
   shape: TuneShape,
   emphasis: number,
-  draw: DrawNumber,
+  sampleRandom: RandomSampler,
 ): PitchTarget[] {
   const peak = {
-    timeMs: getVowelTime(phrase.nucleus, draw(...NUCLEAR_PEAK_POSITION)),
-    semitones: draw(...shape.nucleus) + emphasis * EMPHASIS_SHARES.nuclearPeak,
+    timeMs: getVowelTime(phrase.nucleus, sampleRandom(...NUCLEAR_PEAK_POSITION)),
+    semitones: sampleRandom(...shape.nucleus) + emphasis * EMPHASIS_FRACTIONS.nuclearPeak,
   };
   const maximumFall = (MAXIMUM_FALL_SEMITONES_PER_SECOND * (phrase.endMs - peak.timeMs)) / 1000;
-  const boundary = Math.max(draw(...shape.boundary), peak.semitones - maximumFall);
+  const boundary = Math.max(sampleRandom(...shape.boundary), peak.semitones - maximumFall);
   const onset = {
     timeMs: phrase.nucleus.onsetMs - NUCLEAR_ONSET_LEAD_MS,
-    semitones: peak.semitones - draw(...NUCLEAR_STEP_UP) - emphasis * EMPHASIS_SHARES.valley,
+    semitones:
+      peak.semitones - sampleRandom(...NUCLEAR_STEP_UP) - emphasis * EMPHASIS_FRACTIONS.valley,
   };
   return [onset, ...buildTail(phrase, peak, boundary)];
 }
 
-function buildRise(phrase: PhraseTiming, shape: TuneShape, draw: DrawNumber): PitchTarget[] {
+function buildRise(
+  phrase: PhraseTiming,
+  shape: TuneShape,
+  sampleRandom: RandomSampler,
+): PitchTarget[] {
   const trough = {
-    timeMs: getVowelTime(phrase.nucleus, draw(...NUCLEAR_TROUGH_POSITION)),
-    semitones: draw(...shape.nucleus),
+    timeMs: getVowelTime(phrase.nucleus, sampleRandom(...NUCLEAR_TROUGH_POSITION)),
+    semitones: sampleRandom(...shape.nucleus),
   };
   const onset = { timeMs: phrase.nucleus.onsetMs, semitones: trough.semitones + 1 };
-  return [onset, ...buildTail(phrase, trough, draw(...shape.boundary))];
+  return [onset, ...buildTail(phrase, trough, sampleRandom(...shape.boundary))];
 }
 
 /**
@@ -171,12 +182,14 @@ export function buildPitchTargets(
   phrase: PhraseTiming,
   tune: Tune,
   emphasis: number,
-  draw: DrawNumber,
+  sampleRandom: RandomSampler,
 ): PitchTarget[] {
   const shape = TUNE_SHAPES[tune];
   const falls = shape.boundary[0] < shape.nucleus[0];
   return [
-    ...buildHead(phrase, shape, emphasis, draw),
-    ...(falls ? buildFall(phrase, shape, emphasis, draw) : buildRise(phrase, shape, draw)),
+    ...buildHead(phrase, shape, emphasis, sampleRandom),
+    ...(falls
+      ? buildFall(phrase, shape, emphasis, sampleRandom)
+      : buildRise(phrase, shape, sampleRandom)),
   ];
 }

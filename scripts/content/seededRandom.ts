@@ -1,17 +1,17 @@
 import { createHash } from "node:crypto";
 
 /** Returns a number in [0, 1) that depends only on `seed`. */
-export function hashToUnitInterval(seed: string): number {
+function hashToUnitInterval(seed: string): number {
   return createHash("sha256").update(seed).digest().readUInt32BE() / 2 ** 32;
 }
 
-/** Draws a number between `minimum` and `maximum`. */
-export type DrawNumber = (minimum: number, maximum: number) => number;
+/** Returns a number between `minimum` and `maximum`. */
+export type RandomSampler = (minimum: number, maximum: number) => number;
 
-export function createRandomSequence(seed: string): DrawNumber {
-  let drawCount = 0;
+export function createRandomSequence(seed: string): RandomSampler {
+  let sampleCount = 0;
   return (minimum, maximum) =>
-    minimum + (maximum - minimum) * hashToUnitInterval(`${seed}:${drawCount++}`);
+    minimum + (maximum - minimum) * hashToUnitInterval(`${seed}:${sampleCount++}`);
 }
 
 export function shuffleIds(ids: string[], seed: string): string[] {

@@ -1,10 +1,11 @@
 import type { TimeRange, UtteranceAnalysis } from "@/analysis/types";
 import type { Sentence } from "@/domain/content";
 import { EXPECTED_ENDING_BY_PATTERN } from "@/domain/content";
+import { computeSpeakingTimeMs } from "@/domain/rhythmScoring";
 
 import { getClipPath } from "./clipVariants";
 import type { ParsedMarkup } from "./markup";
-import { interpolateGaps, smoothValues, sumValues } from "./series";
+import { interpolateGaps, smoothValues } from "./series";
 import type { SourceSentence } from "./sources";
 import { getFinalPattern } from "./sources";
 
@@ -45,11 +46,6 @@ function findPauses(words: Sentence["words"]): Sentence["pauses"] {
     .filter((gap) => gap.endMs > gap.startMs);
 }
 
-function computeSpeakingTimes(pauses: TimeRange[]): number[] {
-  const durationsMs = pauses.map((pause) => pause.endMs - pause.startMs);
-  return pauses.map((pause, index) => pause.startMs - sumValues(durationsMs.slice(0, index)));
-}
-
 export function buildSentenceRecord(
   source: SourceSentence,
   markup: ParsedMarkup,
@@ -75,7 +71,7 @@ export function buildSentenceRecord(
     modelContour: modelContour.map((semitones) => Number(semitones.toFixed(1))),
     modelDurationMs: voicedSpan.endMs - voicedSpan.startMs,
     syllableCount,
-    expectedPausesMs: computeSpeakingTimes(pauses),
+    expectedPausesMs: pauses.map((pause) => computeSpeakingTimeMs(pause.startMs, pauses)),
     expectedEnding: EXPECTED_ENDING_BY_PATTERN[getFinalPattern(source)],
     audioOffsetMs: voicedSpan.startMs,
     words,

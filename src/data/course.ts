@@ -43,5 +43,5 @@ export function getSampleText(level: Level): string {
 
 /** Returns the Metro asset id of one of the sentence's four clips. */
 export function getClipAsset(sentence: Sentence, accent: Accent, speed: ClipSpeed): number {
-  return CLIP_ASSET_LOADERS[sentence.level]()[sentence.id][accent][speed];
+  return CLIP_ASSET_LOADERS[sentence.level]()[sentence.id]()[accent][speed];
 }

@@ -1,7 +1,7 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- require() defers each level until its first use. */
 import type { Accent, ClipSpeed, Level, LevelContent } from "@/domain/content";
 
-type ClipAssetsBySentenceId = Record<string, Record<Accent, Record<ClipSpeed, number>>>;
+type ClipAssetsBySentenceId = Record<string, () => Record<Accent, Record<ClipSpeed, number>>>;
 
 export const CONTENT_LOADERS: Record<Level, () => LevelContent> = {
   1: () => require("./generated/level1.json"),

@@ -1,6 +1,6 @@
 import { parseMarkup } from "../markup";
 
-it("removes the marks from the display words and curls the apostrophe", () => {
+it("removes the marks from the display words and converts the apostrophe to its typographic form", () => {
   expect(parseMarkup("^What's your *name?").words).toEqual(["What’s", "your", "name?"]);
 });
 
