@@ -8,6 +8,7 @@ import { ErrorScreen } from "@/components/app-shell/ErrorScreen";
 import { TextProvider } from "@/components/app-shell/TextProvider";
 import { AppDataProvider } from "@/hooks/AppDataProvider";
 import { getDeviceSettings } from "@/hooks/deviceSettings";
+import { ScreenReaderProvider } from "@/hooks/useIsScreenReaderEnabled";
 import { ServicesContext, type Services } from "@/hooks/useServices";
 import { useSettings } from "@/hooks/useSettings";
 import { RootNavigator } from "@/navigation/RootNavigator";
@@ -21,9 +22,11 @@ export function App({ services }: { services: Services }): ReactElement {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <ServicesContext value={services}>
-        <AppDataProvider renderLoadError={renderLoadError}>
-          {(areFontsLoaded || fontError !== null) && <LoadedApp />}
-        </AppDataProvider>
+        <ScreenReaderProvider>
+          <AppDataProvider renderLoadError={renderLoadError}>
+            {(areFontsLoaded || fontError !== null) && <LoadedApp />}
+          </AppDataProvider>
+        </ScreenReaderProvider>
       </ServicesContext>
     </SafeAreaProvider>
   );

@@ -14,6 +14,7 @@ import {
   reduceAttempt,
   type AttemptState,
 } from "./attemptReducer";
+import { useIsScreenReaderEnabled } from "./useIsScreenReaderEnabled";
 import { useOnBlurOrBackground } from "./useOnBlurOrBackground";
 import type { Playback } from "./usePlayback";
 import { useServices } from "./useServices";
@@ -24,7 +25,6 @@ const SCREEN_READER_OPENING_DELAY_MS = 1500;
 interface AttemptOptions {
   sentence: Sentence;
   playback: Playback;
-  isScreenReaderEnabled: boolean;
   /** Called once for each capture that contains speech. */
   onResult(result: SentenceResult): void;
 }
@@ -37,13 +37,9 @@ export interface AttemptControls {
 }
 
 /** Captures and scores readings of one sentence. Only the latest reading's samples are kept. */
-export function useAttempt({
-  sentence,
-  playback,
-  isScreenReaderEnabled,
-  onResult,
-}: AttemptOptions): AttemptControls {
+export function useAttempt({ sentence, playback, onResult }: AttemptOptions): AttemptControls {
   const { microphone } = useServices();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const [state, dispatch] = useReducer(reduceAttempt, READY_STATE);
   const captureRef = useRef<AttemptCapture | null>(null);
   // React retains previous states, so the samples live in a ref that can really be cleared.

@@ -4,7 +4,6 @@ import { getLessonSentences } from "@/data/course";
 import { evaluateLessonCompletion } from "@/domain/lessonCompletion";
 import { advanceResumeIndex, recordSentenceResult } from "@/domain/lessonFlow";
 import { isLessonFinished, type LessonProgress, type SentenceResult } from "@/domain/progress";
-import { useIsScreenReaderEnabled } from "@/hooks/useIsScreenReaderEnabled";
 import { useLessonResults, useProgressActions } from "@/hooks/useProgress";
 import type { RootScreenProps } from "@/navigation/routes";
 
@@ -16,7 +15,6 @@ export function PracticeScreen({ route, navigation }: RootScreenProps<"Practice"
   const [sentenceIndex, setSentenceIndex] = useState(progress.nextSentenceIndex);
   const [earlierResult] = useState(useLessonResults()[progress.lesson.id]);
   const { saveAttempt, saveUnfinishedLesson, completeLesson } = useProgressActions();
-  const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const sentences = getLessonSentences(progress.lesson);
   const sentence = sentences[sentenceIndex];
 
@@ -50,7 +48,6 @@ export function PracticeScreen({ route, navigation }: RootScreenProps<"Practice"
       sentence={sentence}
       sentenceIndex={sentenceIndex}
       progress={progress}
-      isScreenReaderEnabled={isScreenReaderEnabled}
       onResult={saveResult}
       onNext={advanceLesson}
     />

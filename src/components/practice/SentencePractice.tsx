@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useMemo, type ReactElement } from "react";
+import { useEffect, useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Screen } from "@/components/ui/Screen";
@@ -8,7 +8,6 @@ import type { LessonProgress, SentenceResult } from "@/domain/progress";
 import { isCaptureActive } from "@/hooks/attemptReducer";
 import { useAttempt } from "@/hooks/useAttempt";
 import { usePlayback } from "@/hooks/usePlayback";
-import { useSettings } from "@/hooks/useSettings";
 import { useRootNavigation } from "@/navigation/routes";
 import { topicColors } from "@/theme/colors";
 import { spacing } from "@/theme/layout";
@@ -19,14 +18,13 @@ import { PracticeHeader } from "./PracticeHeader";
 import { PracticeStatus } from "./PracticeStatus";
 import { ResultControls } from "./ResultControls";
 import { SentenceHeading } from "./SentenceHeading";
+import { useOpeningModel } from "./useOpeningModel";
 import { useOutcomeScroll } from "./useOutcomeScroll";
 
 interface SentencePracticeProps {
   sentence: Sentence;
   sentenceIndex: number;
   progress: LessonProgress;
-  /** Null until the setting has been read. */
-  isScreenReaderEnabled: boolean | null;
   onResult(result: SentenceResult): void;
   onNext(): void;
 }
@@ -36,17 +34,14 @@ export function SentencePractice({
   sentence,
   sentenceIndex,
   progress,
-  isScreenReaderEnabled,
   onResult,
   onNext,
 }: SentencePracticeProps): ReactElement {
   const navigation = useRootNavigation();
-  const { accent, slowDefault } = useSettings();
   const playback = usePlayback();
   const attempt = useAttempt({
     sentence,
     playback,
-    isScreenReaderEnabled: isScreenReaderEnabled === true,
     onResult,
   });
   const { state } = attempt;
@@ -59,19 +54,14 @@ export function SentencePractice({
   );
   const topic = getSentenceTopic(sentence);
 
-  const playOpeningModel = useEffectEvent(() => {
-    if (state.status !== "ready" || !navigation.isFocused()) return;
-    playback.playModel(sentence, accent, slowDefault ? "slow" : "normal");
-  });
-  useEffect(() => {
-    if (isScreenReaderEnabled === false) playOpeningModel();
-  }, [isScreenReaderEnabled]);
+  useOpeningModel(sentence, playback, state.status === "ready");
 
   // A grip on the phone's edge must not start the iOS back gesture and cancel the capture.
-  useEffect(
-    () => navigation.setOptions({ gestureEnabled: !isCapturing }),
-    [navigation, isCapturing],
-  );
+  useEffect(() => {
+    if (!isCapturing) return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, isCapturing]);
 
   const { scrollViewRef, onStatusLayout } = useOutcomeScroll(
     state.status === "scored" || state.status === "failed" || playback.hasFailed,

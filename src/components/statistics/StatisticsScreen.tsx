@@ -33,9 +33,8 @@ export function StatisticsScreen(): ReactElement {
 function StatisticsContent(): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { data: statistics, isPending, isError, refetch } = useStatistics();
+  const { data: statistics, isError, refetch } = useStatistics();
 
-  if (isPending) return <StatisticsSkeleton />;
   if (isError) {
     return (
       <StateMessage title={t("statistics.errorTitle")} message={t("statistics.errorMessage")}>
@@ -43,7 +42,7 @@ function StatisticsContent(): ReactElement {
       </StateMessage>
     );
   }
-  if (!statistics.hasAttempts) {
+  if (statistics?.hasAttempts === false) {
     return (
       <StateMessage title={t("statistics.emptyTitle")} message={t("statistics.emptyMessage")}>
         <Button
@@ -56,12 +55,19 @@ function StatisticsContent(): ReactElement {
   return (
     <>
       <StreakCard />
-      <AccuracyCard accuracies={statistics.patternAccuracies} />
-      <WeakSpotsCard
-        weakPatterns={statistics.weakPatterns}
-        accuracies={statistics.patternAccuracies}
-      />
-      <LivelinessCard trend={statistics.livelinessTrend} />
+      {statistics ? (
+        <>
+          {" "}
+          <AccuracyCard accuracies={statistics.patternAccuracies} />
+          <WeakSpotsCard
+            weakPatterns={statistics.weakPatterns}
+            accuracies={statistics.patternAccuracies}
+          />
+          <LivelinessCard trend={statistics.livelinessTrend} />
+        </>
+      ) : (
+        <StatisticsSkeleton />
+      )}
     </>
   );
 }

@@ -11,34 +11,29 @@ import { colors } from "@/theme/colors";
 import { spacing } from "@/theme/layout";
 
 import { PATTERN_BADGE_SIZE } from "./AccuracyCard";
-import { StreakCard } from "./StreakCard";
 
-/** Shown while the attempts are read. The streak needs no read, so it is rendered with data. */
+/** Shown while the attempts are read. */
 export function StatisticsSkeleton(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.skeleton}>
-      <StreakCard />
-      <Card accessible role="progressbar" aria-label={t("statistics.loading")} style={styles.card}>
-        <AppText variant="heading" color={colors.secondaryText}>
-          {t("statistics.loading")}
-        </AppText>
-        {PATTERNS.map((pattern) => (
-          <View key={pattern} style={styles.row}>
-            <TopicBadge topic={pattern} size={PATTERN_BADGE_SIZE} />
-            <View style={styles.bar}>
-              <ProgressBar fraction={0} color={colors.border} />
-            </View>
+    <Card accessible role="progressbar" aria-label={t("statistics.loading")} style={styles.card}>
+      <AppText variant="heading" color={colors.secondaryText}>
+        {t("statistics.loading")}
+      </AppText>
+      {PATTERNS.map((pattern) => (
+        <View key={pattern} style={styles.row}>
+          <TopicBadge topic={pattern} size={PATTERN_BADGE_SIZE} />
+          <View style={styles.bar}>
+            <ProgressBar fraction={0} color={colors.border} />
           </View>
-        ))}
-      </Card>
-    </View>
+        </View>
+      ))}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  skeleton: { flexGrow: 1, gap: spacing.md },
-  card: { gap: spacing.md },
+  card: { flexGrow: 1, gap: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   bar: { flex: 1 },
 });
