@@ -4,7 +4,7 @@ import { attemptSchema, type Attempt } from "@/domain/progress";
 import { ATTEMPTS_KEY_PREFIX } from "@/storage/keys";
 
 /** Twice the size of a completed lesson's records, and under 0.4 s of 16-bit audio at 16 kHz. */
-const MAXIMUM_STORED_CHARACTER_COUNT = 12_000;
+const MAX_STORED_CHARACTER_COUNT = 12_000;
 
 export async function readStoredAttempts(page: Page): Promise<Attempt[]> {
   const entries: [string, string][] = await page.evaluate(() => Object.entries(localStorage));
@@ -38,5 +38,5 @@ export function findPossibleAudioData(page: Page): Promise<string[]> {
       findings.push(`${characterCount} characters in Web Storage`);
     }
     return findings;
-  }, MAXIMUM_STORED_CHARACTER_COUNT);
+  }, MAX_STORED_CHARACTER_COUNT);
 }

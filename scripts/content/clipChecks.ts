@@ -8,18 +8,18 @@ import { TIME_SCALES } from "./clipVariants";
 import { computeMean } from "./series";
 
 /** Both are stricter than the app's thresholds, so that no model passes narrowly. */
-const MINIMUM_LIVELINESS_SEMITONES = LIVELY_THRESHOLD_SEMITONES + 0.25;
-const MINIMUM_ENDING_CHANGE_SEMITONES = 2.75;
+const MIN_LIVELINESS_SEMITONES = LIVELY_THRESHOLD_SEMITONES + 0.25;
+const MIN_ENDING_CHANGE_SEMITONES = 2.75;
 
-const MAXIMUM_CONTOUR_ERROR_SEMITONES = 1.25;
+const MAX_CONTOUR_ERROR_SEMITONES = 1.25;
 
 /** The accents share word times, but a vowel may start this many frames apart within a word. */
 const CONTOUR_TOLERANCE_FRAMES = 2;
 
 /** A larger step between frames of the model line is a tracking error. */
-const MAXIMUM_CONTOUR_STEP_SEMITONES = 2.5;
+const MAX_CONTOUR_STEP_SEMITONES = 2.5;
 
-const MAXIMUM_DURATION_MS = 6000;
+const MAX_DURATION_MS = 6000;
 
 /** The condition that must hold, and the failure to report when it does not. */
 type Check = [passed: boolean, failure: string];
@@ -66,15 +66,15 @@ export function checkClip(
   const checks: Check[] = [
     [result.endingCorrect, `the ending is ${detectedEnding}, expected ${sentence.expectedEnding}`],
     [
-      Math.abs(endingChangeSemitones) >= MINIMUM_ENDING_CHANGE_SEMITONES,
+      Math.abs(endingChangeSemitones) >= MIN_ENDING_CHANGE_SEMITONES,
       `the ending moves only ${endingChangeSemitones.toFixed(1)} semitones`,
     ],
     [
-      livelinessSemitones >= MINIMUM_LIVELINESS_SEMITONES,
+      livelinessSemitones >= MIN_LIVELINESS_SEMITONES,
       `liveliness is only ${livelinessSemitones.toFixed(2)} semitones`,
     ],
     [
-      contourError <= MAXIMUM_CONTOUR_ERROR_SEMITONES,
+      contourError <= MAX_CONTOUR_ERROR_SEMITONES,
       `the pitch departs from modelContour by ${contourError.toFixed(2)} semitones`,
     ],
   ];
@@ -100,12 +100,12 @@ export function checkSentence({ modelContour, modelDurationMs }: Sentence): stri
   const largestStep = Math.max(...steps);
   return listFailures([
     [
-      largestStep <= MAXIMUM_CONTOUR_STEP_SEMITONES,
+      largestStep <= MAX_CONTOUR_STEP_SEMITONES,
       `modelContour jumps by ${largestStep.toFixed(1)} semitones`,
     ],
     [
-      modelDurationMs <= MAXIMUM_DURATION_MS,
-      `modelDurationMs is ${modelDurationMs}, above ${MAXIMUM_DURATION_MS}`,
+      modelDurationMs <= MAX_DURATION_MS,
+      `modelDurationMs is ${modelDurationMs}, above ${MAX_DURATION_MS}`,
     ],
   ]);
 }

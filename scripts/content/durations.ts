@@ -18,10 +18,10 @@ const NUCLEAR_VOWEL_SCALE = 1.2;
 
 /** A nuclear vowel in a phrase's last syllable needs this long to carry the whole movement. */
 const FINAL_NUCLEAR_VOWEL_MS = { surprised: 260, other: 200 };
-const MAXIMUM_FINAL_NUCLEAR_VOWEL_SCALE = 1.8;
+const MAX_FINAL_NUCLEAR_VOWEL_SCALE = 1.8;
 
 /** A longer run of these consonants would measure as a pause. */
-const MAXIMUM_QUIET_RUN_MS = 150;
+const MAX_QUIET_RUN_MS = 150;
 const QUIET_FRICATIVES = ["f", "v", "T", "D", "h"];
 
 /** Each class's share of a change in its word's length. A long closure would measure as a pause. */
@@ -92,10 +92,10 @@ function computePhoneScale(
     const scale = SONORANT_SCALE * NUCLEAR_VOWEL_SCALE;
     if (!isLastVowelOfPhrase(phones, index)) return scale;
     const minimumMs = FINAL_NUCLEAR_VOWEL_MS[pattern === "surprised" ? "surprised" : "other"];
-    return clamp(minimumMs / durationMs, scale, MAXIMUM_FINAL_NUCLEAR_VOWEL_SCALE);
+    return clamp(minimumMs / durationMs, scale, MAX_FINAL_NUCLEAR_VOWEL_SCALE);
   }
   if (isQuietPhone(phones[index])) {
-    return Math.min(1, MAXIMUM_QUIET_RUN_MS / measureQuietRunMs(phones, index));
+    return Math.min(1, MAX_QUIET_RUN_MS / measureQuietRunMs(phones, index));
   }
   return phoneClass === "vowel" || phoneClass === "sonorant" ? SONORANT_SCALE : 1;
 }

@@ -13,7 +13,7 @@ import { accumulateValues, interpolateGaps, smoothValues, sumValues } from "./se
 const BASE_FREQUENCY_HZ: Record<Accent, number> = { us: 158, uk: 165 };
 
 /** Comfortably above the app's threshold for a lively voice. */
-const MINIMUM_DEVIATION_SEMITONES = 2.7;
+const MIN_DEVIATION_SEMITONES = 2.7;
 const EMPHASIS_STEPS_SEMITONES = [0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 4.5, 5];
 const DECLINATION_SEMITONES_PER_PHRASE = 0.6;
 
@@ -22,7 +22,7 @@ const BOUNDARY_HOLD_MS = 160;
 
 const CONTOUR_SMOOTHING_FRAMES = 10;
 const MICROPROSODY_SMOOTHING_FRAMES = 15;
-const MAXIMUM_MICROPROSODY_SEMITONES = 0.4;
+const MAX_MICROPROSODY_SEMITONES = 0.4;
 
 /** One clip as the engine renders it, before its pitch is set. */
 export interface TimedClip {
@@ -90,7 +90,7 @@ function buildLivelyContour(clip: TimedClip, pattern: Pattern, seed: string): nu
   for (const emphasis of EMPHASIS_STEPS_SEMITONES) {
     contour = buildContour(clip, pattern, seed, emphasis);
     const trackable = contour.filter((_, index) => isTrackableFrame(clip.frames[index]));
-    if (computeStandardDeviation(trackable) >= MINIMUM_DEVIATION_SEMITONES) break;
+    if (computeStandardDeviation(trackable) >= MIN_DEVIATION_SEMITONES) break;
   }
   return contour;
 }
@@ -101,7 +101,7 @@ function extractMicroprosody(frames: EngineFrame[]): number[] {
     frames.map(({ logF0 }) => (logF0 === null ? null : (12 * logF0) / Math.LN2)),
   );
   const trend = smoothValues(semitones, MICROPROSODY_SMOOTHING_FRAMES);
-  const limit = MAXIMUM_MICROPROSODY_SEMITONES;
+  const limit = MAX_MICROPROSODY_SEMITONES;
   return semitones.map((value, index) => clamp(value - trend[index], -limit, limit));
 }
 

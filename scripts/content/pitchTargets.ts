@@ -64,14 +64,14 @@ const NUCLEAR_TROUGH_POSITION: Range = [0.18, 0.35];
 
 /** The pitch sags after a peak at this rate, up to a limit, so adjacent accents form a plateau. */
 const SAG_SEMITONES_PER_SECOND = 18;
-const MAXIMUM_SAG: Range = [3.2, 4.4];
+const MAX_SAG: Range = [3.2, 4.4];
 
 /** A fall steps up from just before its syllable, which makes the focus word stand out. */
 const NUCLEAR_STEP_UP: Range = [2.6, 3.8];
 const NUCLEAR_ONSET_LEAD_MS = 20;
 
 /** A pitch tracker rejects steeper glides. */
-const MAXIMUM_FALL_SEMITONES_PER_SECOND = 38;
+const MAX_FALL_SEMITONES_PER_SECOND = 38;
 
 /** A tail, the speech after the nuclear vowel, changes slope this long after it starts. */
 const ELBOW_DELAY_MS = 60;
@@ -107,7 +107,7 @@ function buildHead(
   for (const accent of phrase.prenuclearAccents) {
     const sag = Math.min(
       (SAG_SEMITONES_PER_SECOND * (accent.onsetMs - previous.timeMs)) / 1000,
-      sampleRandom(...MAXIMUM_SAG) + emphasis * EMPHASIS_FRACTIONS.valley,
+      sampleRandom(...MAX_SAG) + emphasis * EMPHASIS_FRACTIONS.valley,
     );
     const valley = {
       timeMs: accent.onsetMs,
@@ -151,7 +151,7 @@ function buildFall(
     timeMs: getVowelTime(phrase.nucleus, sampleRandom(...NUCLEAR_PEAK_POSITION)),
     semitones: sampleRandom(...shape.nucleus) + emphasis * EMPHASIS_FRACTIONS.nuclearPeak,
   };
-  const maximumFall = (MAXIMUM_FALL_SEMITONES_PER_SECOND * (phrase.endMs - peak.timeMs)) / 1000;
+  const maximumFall = (MAX_FALL_SEMITONES_PER_SECOND * (phrase.endMs - peak.timeMs)) / 1000;
   const boundary = Math.max(sampleRandom(...shape.boundary), peak.semitones - maximumFall);
   const onset = {
     timeMs: phrase.nucleus.onsetMs - NUCLEAR_ONSET_LEAD_MS,

@@ -1,7 +1,7 @@
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 
-const MAXIMUM_OUTPUT_BYTES = 256 * 1024 * 1024;
+const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
 
 /** Runs a program to completion. Rejects, with its stderr, on a non-zero exit status. */
 export function runProgram(
@@ -10,6 +10,6 @@ export function runProgram(
 ): Promise<{ stdout: Buffer; stderr: Buffer }> {
   return promisify(execFile)(programPath, programArguments, {
     encoding: "buffer",
-    maxBuffer: MAXIMUM_OUTPUT_BYTES,
+    maxBuffer: MAX_OUTPUT_BYTES,
   });
 }

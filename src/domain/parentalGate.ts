@@ -13,7 +13,7 @@ const QUESTIONS: GateQuestion[] = MULTIPLICANDS.flatMap((multiplicand) =>
   MULTIPLIERS.map((multiplier) => ({ multiplicand, multiplier })),
 );
 
-export const MAXIMUM_ANSWER_DIGIT_COUNT = 3;
+export const MAX_ANSWER_DIGIT_COUNT = 3;
 
 export function isGateRequired(gradeSystem: GradeSystem): boolean {
   return gradeSystem !== "adult";

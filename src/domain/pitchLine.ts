@@ -7,10 +7,10 @@ import type { RhythmScore } from "./rhythmScoring";
 import { createTimeAlignment, type TimeAlignment } from "./timeAlignment";
 
 /** An unvoiced gap up to this length is a consonant, and the line runs through it. */
-const MAXIMUM_BRIDGED_GAP_MS = 160;
+const MAX_BRIDGED_GAP_MS = 160;
 
 /** In Intonation, where pauses are not scored, a silence is left open from this length. */
-const MINIMUM_OPEN_GAP_MS = 300;
+const MIN_OPEN_GAP_MS = 300;
 
 /** Smoothing averages over this distance on each side of a point. */
 const SMOOTHING_RADIUS_MS = 60;
@@ -72,7 +72,7 @@ function createPitchLine(points: PitchPoint[], pauses: TimeRange[]): PitchLine {
     const isPause = pauses.some(
       (pause) => previous.sourceMs < pause.endMs && point.sourceMs > pause.startMs,
     );
-    if (!isPause && point.sourceMs - previous.sourceMs <= MAXIMUM_BRIDGED_GAP_MS) {
+    if (!isPause && point.sourceMs - previous.sourceMs <= MAX_BRIDGED_GAP_MS) {
       segments[segments.length - 1].push(point);
       return;
     }
@@ -132,7 +132,7 @@ export function alignAttempt(
   const alignTime = createTimeAlignment(sentence, voicedSpan, rhythm?.matchedPauses ?? []);
   const openPauses = rhythm
     ? [...rhythm.matchedPauses.filter((pause) => pause !== null), ...rhythm.extraPauses]
-    : pauses.filter((pause) => pause.endMs - pause.startMs >= MINIMUM_OPEN_GAP_MS);
+    : pauses.filter((pause) => pause.endMs - pause.startMs >= MIN_OPEN_GAP_MS);
   return {
     line: createPitchLine(getVoicedPoints(contour, voicedSpan.startMs, alignTime), openPauses),
     alignTime,

@@ -5,7 +5,7 @@ import type { Attempt } from "./progress";
 /** A pattern's accuracy covers at most this many of its latest attempts. */
 export const ACCURACY_ATTEMPT_COUNT = 50;
 const WEAK_SPOT_ACCURACY_THRESHOLD = 0.6;
-const WEAK_SPOT_MINIMUM_ATTEMPT_COUNT = 5;
+const WEAK_SPOT_MIN_ATTEMPT_COUNT = 5;
 const TREND_DAY_COUNT = 30;
 
 export interface PatternAccuracy {
@@ -74,7 +74,7 @@ function selectWeakPatterns(accuracies: Record<Pattern, PatternAccuracy>): Patte
   const getAccuracy = (pattern: Pattern): number => accuracies[pattern].accuracy ?? 1;
   return PATTERNS.filter(
     (pattern) =>
-      accuracies[pattern].attemptCount >= WEAK_SPOT_MINIMUM_ATTEMPT_COUNT &&
+      accuracies[pattern].attemptCount >= WEAK_SPOT_MIN_ATTEMPT_COUNT &&
       getAccuracy(pattern) < WEAK_SPOT_ACCURACY_THRESHOLD,
   ).sort((first, second) => getAccuracy(first) - getAccuracy(second));
 }

@@ -22,16 +22,16 @@ export const textVariants = {
 
 export type TextVariant = keyof typeof textVariants;
 
-export const MAXIMUM_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 /** Titles start large, and a long word in one must still fit the narrowest screen. */
-export const MAXIMUM_TITLE_FONT_SCALE = 1.5;
+export const MAX_TITLE_FONT_SCALE = 1.5;
 
 /** A chart's legend shares a card of limited height with the plot. */
-export const MAXIMUM_CHART_FONT_SCALE = 1.4;
+export const MAX_CHART_FONT_SCALE = 1.4;
 
 /** Above this text scale, text takes the whole width of a row, so that no word is broken. */
-export const MAXIMUM_ROW_LAYOUT_FONT_SCALE = 1.2;
+export const MAX_ROW_LAYOUT_FONT_SCALE = 1.2;
 
 /** Android selects a bundled font by family name only, so each weight is its own family. */
 const NUNITO_FAMILY_BY_WEIGHT = {

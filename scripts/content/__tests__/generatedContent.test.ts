@@ -9,7 +9,7 @@ import { formatClipAssets, listClipPaths, readChecksums, readLevelContent } from
 import { sumValues } from "../series";
 import { readAllSourceSentences, readPronunciations, readSourceLessons } from "../sources";
 
-const MAXIMUM_AUDIO_BYTES = 45_000_000;
+const MAX_AUDIO_BYTES = 45_000_000;
 
 const sources = readAllSourceSentences();
 const pronunciations = readPronunciations();
@@ -51,7 +51,7 @@ it("has four clips for each sentence and no others", () => {
 it("keeps the clips within 45 MB", () => {
   const byteCount = sumValues(listClipPaths().map((path) => statSync(path).size));
 
-  expect(byteCount).toBeLessThanOrEqual(MAXIMUM_AUDIO_BYTES);
+  expect(byteCount).toBeLessThanOrEqual(MAX_AUDIO_BYTES);
 });
 
 it("has clip paths that stay distinct as Android resource names", () => {

@@ -13,7 +13,7 @@ import { radii, spacing } from "@/theme/layout";
 import { createPath, type ChartScale } from "./chartScale";
 
 const GUIDE_OFFSETS_SEMITONES = [-4, 4];
-const MINIMUM_ENDING_ZONE_WIDTH = 64;
+const MIN_ENDING_ZONE_WIDTH = 64;
 const BAND_WIDTH_BY_SECTION = { intonation: 18, rhythm: 13 };
 
 interface ModelLayerProps {
@@ -28,7 +28,7 @@ export function ModelLayer({ sentence, line, scale, colorSet }: ModelLayerProps)
   const { t } = useTranslation();
   const path = createPath(line.segments, scale);
   const endingZoneWidth = Math.max(
-    MINIMUM_ENDING_ZONE_WIDTH,
+    MIN_ENDING_ZONE_WIDTH,
     scale.width - scale.getX(sentence.modelDurationMs - ENDING_WINDOW_MS),
   );
   return (

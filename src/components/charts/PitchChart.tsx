@@ -21,7 +21,7 @@ const MASCOT_SIZE = 38;
 
 /** Intonation leaves room under the line for the ending zone's label. */
 const BOTTOM_INSET_BY_SECTION = { intonation: 32, rhythm: 10 };
-const MINIMUM_PLOT_HEIGHT_BY_SECTION = { intonation: 104, rhythm: 64 };
+const MIN_PLOT_HEIGHT_BY_SECTION = { intonation: 104, rhythm: 64 };
 
 interface PitchChartProps {
   sentence: Sentence;
@@ -60,7 +60,7 @@ export function PitchChart({
     <View accessible role="img" aria-label={description} style={styles.chart}>
       <View
         testID="pitch-plot"
-        style={[styles.plot, { minHeight: MINIMUM_PLOT_HEIGHT_BY_SECTION[sentence.section] }]}
+        style={[styles.plot, { minHeight: MIN_PLOT_HEIGHT_BY_SECTION[sentence.section] }]}
         onLayout={({ nativeEvent: { layout } }) => {
           // A screen that another covers can report a width of 0.
           if (layout.width > 0) setSize({ width: layout.width, height: layout.height });

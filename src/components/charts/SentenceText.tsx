@@ -13,7 +13,7 @@ const WORD_GAP_RATIO = 0.27;
 const MARK_THICKNESS = 4;
 
 /** The sentence is already large, and its longest word must fit on one line. */
-const MAXIMUM_SENTENCE_FONT_SCALE = 1.4;
+const MAX_SENTENCE_FONT_SCALE = 1.4;
 
 interface SentenceTextProps {
   sentence: Sentence;
@@ -40,7 +40,7 @@ export function SentenceText({
       variant="sentence"
       language="en"
       color={color}
-      maxFontSizeMultiplier={MAXIMUM_SENTENCE_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_SENTENCE_FONT_SCALE}
       style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
     >
       {text}

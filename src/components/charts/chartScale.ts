@@ -4,7 +4,7 @@ import { clamp } from "@/analysis/statistics";
 import type { PitchLine, PitchPoint } from "@/domain/pitchLine";
 
 /** The scale always spans this distance on each side of the median, so a flat voice looks flat. */
-const MINIMUM_EXTENT_SEMITONES = 6;
+const MIN_EXTENT_SEMITONES = 6;
 
 /** Leaves room for the model's band and its round caps. */
 export const HORIZONTAL_INSET = 12;
@@ -33,8 +33,8 @@ export function createChartScale(
   lines: PitchLine[],
 ): ChartScale {
   const values = lines.flatMap(({ segments }) => segments.flat()).map((point) => point.semitones);
-  const highest = Math.max(MINIMUM_EXTENT_SEMITONES, ...values);
-  const lowest = Math.min(-MINIMUM_EXTENT_SEMITONES, ...values);
+  const highest = Math.max(MIN_EXTENT_SEMITONES, ...values);
+  const lowest = Math.min(-MIN_EXTENT_SEMITONES, ...values);
   const plotHeight = size.height - TOP_INSET - bottomInset;
   return {
     ...size,

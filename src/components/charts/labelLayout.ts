@@ -7,8 +7,8 @@ import { estimateTextWidth } from "./textWidth";
 
 const WORD_FONT_SIZES = [16, 15, 14, 13, 12];
 const PHRASE_FONT_SIZE = 12;
-const MINIMUM_WORD_GAP = 4;
-const MINIMUM_PHRASE_GAP = 10;
+const MIN_WORD_GAP = 4;
+const MIN_PHRASE_GAP = 10;
 
 type Word = Sentence["words"][number];
 type TimeScale = (modelMs: number) => number;
@@ -70,8 +70,8 @@ function layOutWords(
   const centered = sentence.words.map((word) =>
     createLabel(sentence, [word], word.text, fontSize, getX),
   );
-  if (getRequiredWidth(centered, MINIMUM_WORD_GAP) > chartWidth) return null;
-  const labels = separateLabels(centered, MINIMUM_WORD_GAP, chartWidth);
+  if (getRequiredWidth(centered, MIN_WORD_GAP) > chartWidth) return null;
+  const labels = separateLabels(centered, MIN_WORD_GAP, chartWidth);
   const isAligned = labels.every(
     (label) => label.left < getX(label.endMs) && label.left + label.width > getX(label.startMs),
   );
@@ -111,13 +111,10 @@ function layOutPhrases(sentence: Sentence, chartWidth: number, getX: TimeScale):
       wordCounts[index] > 1 ? label.width - (getX(label.endMs) - getX(label.startMs)) : -Infinity,
     );
     const largestOverflow = Math.max(...overflows);
-    if (
-      getRequiredWidth(labels, MINIMUM_PHRASE_GAP) <= chartWidth ||
-      largestOverflow === -Infinity
-    ) {
+    if (getRequiredWidth(labels, MIN_PHRASE_GAP) <= chartWidth || largestOverflow === -Infinity) {
       return {
         fontSize: PHRASE_FONT_SIZE,
-        labels: separateLabels(labels, MINIMUM_PHRASE_GAP, chartWidth),
+        labels: separateLabels(labels, MIN_PHRASE_GAP, chartWidth),
       };
     }
     wordCounts[overflows.indexOf(largestOverflow)] -= 1;

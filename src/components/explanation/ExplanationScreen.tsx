@@ -14,12 +14,12 @@ import type { RootScreenProps } from "@/navigation/routes";
 import { colors, topicColors } from "@/theme/colors";
 import { useFontScale } from "@/theme/fontScale";
 import { spacing } from "@/theme/layout";
-import { MAXIMUM_TITLE_FONT_SCALE } from "@/theme/typography";
+import { MAX_TITLE_FONT_SCALE } from "@/theme/typography";
 
 const BADGE_SIZE = 60;
 
 /** At text scale 1, the width below which the title moves under the badge. */
-const MINIMUM_TITLE_WIDTH = 200;
+const MIN_TITLE_WIDTH = 200;
 
 export function ExplanationScreen({ route }: RootScreenProps<"Explanation">): ReactElement {
   const { topic } = route.params;
@@ -33,8 +33,8 @@ export function ExplanationScreen({ route }: RootScreenProps<"Explanation">): Re
         <AppText
           role="heading"
           variant="subtitle"
-          maxFontSizeMultiplier={MAXIMUM_TITLE_FONT_SCALE}
-          style={[styles.title, { flexBasis: MINIMUM_TITLE_WIDTH * fontScale }]}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={[styles.title, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
         >
           {t(`explanation.${topic}.title`)}
         </AppText>

@@ -16,7 +16,7 @@ import { useLessonResults } from "@/hooks/useProgress";
 import { useOpenLesson } from "@/navigation/useOpenLesson";
 import { colors, topicColors } from "@/theme/colors";
 import { radii, sizes, spacing } from "@/theme/layout";
-import { MAXIMUM_TITLE_FONT_SCALE } from "@/theme/typography";
+import { MAX_TITLE_FONT_SCALE } from "@/theme/typography";
 
 interface TargetDescription {
   heading: string;
@@ -89,7 +89,7 @@ export function ContinueCard({ target }: { target: ContinueTarget }): ReactEleme
         </SectionLabel>
         <AppText
           variant="subtitle"
-          maxFontSizeMultiplier={MAXIMUM_TITLE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
           color={colors.inverseText}
         >
           {topicName}

@@ -22,12 +22,12 @@ import { useOpenLesson } from "@/navigation/useOpenLesson";
 import { colors, topicColors } from "@/theme/colors";
 import { useFontScale } from "@/theme/fontScale";
 import { sizes, spacing } from "@/theme/layout";
-import { MAXIMUM_ROW_LAYOUT_FONT_SCALE } from "@/theme/typography";
+import { MAX_ROW_LAYOUT_FONT_SCALE } from "@/theme/typography";
 
 import { StarCount } from "./StarCount";
 
 /** At text scale 1, the width below which the titles move the stars to the next line. */
-const MINIMUM_TITLE_WIDTH = 140;
+const MIN_TITLE_WIDTH = 140;
 
 function describeLesson(lesson: Lesson, t: TFunction): { title: string; subtitle: string } {
   const topic = getLessonTopic(lesson);
@@ -52,7 +52,7 @@ export function LessonRow({ lesson }: { lesson: Lesson }): ReactElement {
 
   const topic = getLessonTopic(lesson);
   const { title, subtitle } = describeLesson(lesson, t);
-  const isBadgeVisible = fontScale <= MAXIMUM_ROW_LAYOUT_FONT_SCALE;
+  const isBadgeVisible = fontScale <= MAX_ROW_LAYOUT_FONT_SCALE;
   const isLocked = !canOpenLesson(lesson, isPremium);
   const isInProgress = !isLocked && unfinishedLessonId === lesson.id;
   const bestScore =
@@ -75,7 +75,7 @@ export function LessonRow({ lesson }: { lesson: Lesson }): ReactElement {
       >
         {isBadgeVisible && <TopicBadge topic={topic} />}
         <View style={styles.content}>
-          <View style={[styles.titles, { flexBasis: MINIMUM_TITLE_WIDTH * fontScale }]}>
+          <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
             <AppText weight={800}>{title}</AppText>
             <AppText variant="secondary" color={colors.secondaryText}>
               {subtitle}

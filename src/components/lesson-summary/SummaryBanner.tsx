@@ -17,7 +17,7 @@ import { countProgressStars, hasAttempt, type LessonProgress } from "@/domain/pr
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { colors, type ColorSet } from "@/theme/colors";
 import { radii, spacing } from "@/theme/layout";
-import { MAXIMUM_TITLE_FONT_SCALE } from "@/theme/typography";
+import { MAX_TITLE_FONT_SCALE } from "@/theme/typography";
 
 const MASCOT_SIZE = 104;
 const SPARKLE_FIELD_WIDTH = 288;
@@ -61,7 +61,7 @@ export function SummaryBanner({ progress, isNewBest, colorSet }: SummaryBannerPr
         variant="title"
         color={colors.inverseText}
         align="center"
-        maxFontSizeMultiplier={MAXIMUM_TITLE_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
       >
         {title}
       </AppText>

@@ -8,7 +8,7 @@ import { IconDisc } from "@/components/ui/IconDisc";
 import { Sheet } from "@/components/ui/Sheet";
 import {
   isGateAnswerCorrect,
-  MAXIMUM_ANSWER_DIGIT_COUNT,
+  MAX_ANSWER_DIGIT_COUNT,
   selectGateQuestion,
 } from "@/domain/parentalGate";
 import { colors, primaryColors } from "@/theme/colors";
@@ -16,7 +16,7 @@ import { radii, sizes, spacing } from "@/theme/layout";
 
 import { Keypad } from "./Keypad";
 
-const ANSWER_MINIMUM_WIDTH = 96;
+const ANSWER_MIN_WIDTH = 96;
 
 interface ParentalGateSheetProps {
   onPass: () => void;
@@ -44,7 +44,7 @@ export function ParentalGateSheet({ onPass, onClose }: ParentalGateSheetProps): 
   }
 
   function changeAnswer(nextAnswer: string): void {
-    setAnswer(nextAnswer.slice(0, MAXIMUM_ANSWER_DIGIT_COUNT));
+    setAnswer(nextAnswer.slice(0, MAX_ANSWER_DIGIT_COUNT));
     setHasAnsweredWrongly(false);
   }
 
@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xs,
   },
   answer: {
-    minWidth: ANSWER_MINIMUM_WIDTH,
+    minWidth: ANSWER_MIN_WIDTH,
     minHeight: sizes.buttonHeight,
     paddingHorizontal: spacing.md,
     justifyContent: "center",

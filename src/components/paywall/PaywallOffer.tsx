@@ -25,9 +25,9 @@ const MASCOT_SIZE = 88;
 
 // Both are window heights in points, divided by the font scale.
 /** Below this height, the mascot is left out and the legal links scroll. */
-const FULL_LAYOUT_MINIMUM_HEIGHT = 740;
+const FULL_LAYOUT_MIN_HEIGHT = 740;
 /** Below this height, the renewal terms scroll too. */
-const PINNED_TERMS_MINIMUM_HEIGHT = 560;
+const PINNED_TERMS_MIN_HEIGHT = 560;
 
 export function PaywallOffer({
   startTransaction,
@@ -48,8 +48,8 @@ export function PaywallOffer({
   const isPending = pendingTransaction !== undefined;
   const isPurchasing = pendingTransaction?.type === "purchase";
   const hasPurchaseTimedOut = outcome === "timeout" && lastTransaction?.type === "purchase";
-  const hasFullLayout = height / fontScale >= FULL_LAYOUT_MINIMUM_HEIGHT;
-  const areTermsPinned = height / fontScale >= PINNED_TERMS_MINIMUM_HEIGHT;
+  const hasFullLayout = height / fontScale >= FULL_LAYOUT_MIN_HEIGHT;
+  const areTermsPinned = height / fontScale >= PINNED_TERMS_MIN_HEIGHT;
   useAnnouncement(isPending ? t("paywall.waitingForStore") : null);
 
   function getSubscribeLabel(): string {

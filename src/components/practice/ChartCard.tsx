@@ -12,14 +12,14 @@ import type { Playback } from "@/hooks/usePlayback";
 import { useSettings } from "@/hooks/useSettings";
 import { colors, topicColors } from "@/theme/colors";
 import { radii, spacing } from "@/theme/layout";
-import { MAXIMUM_CHART_FONT_SCALE } from "@/theme/typography";
+import { MAX_CHART_FONT_SCALE } from "@/theme/typography";
 
 import { PauseTimeline } from "./PauseTimeline";
 import { useIsCompactLayout } from "./useIsCompactLayout";
 
 /** The card grows into free space, up to a height that suits a phone or a tablet. */
-const MAXIMUM_CARD_HEIGHT = { phone: 350, tablet: 560 };
-const MINIMUM_TABLET_HEIGHT = 1000;
+const MAX_CARD_HEIGHT = { phone: 350, tablet: 560 };
+const MIN_TABLET_HEIGHT = 1000;
 
 interface ChartCardProps {
   sentence: Sentence;
@@ -38,7 +38,7 @@ export function ChartCard({
   const { accent } = useSettings();
   const isCompact = useIsCompactLayout();
   const { height } = useWindowDimensions();
-  const maxHeight = MAXIMUM_CARD_HEIGHT[height < MINIMUM_TABLET_HEIGHT ? "phone" : "tablet"];
+  const maxHeight = MAX_CARD_HEIGHT[height < MIN_TABLET_HEIGHT ? "phone" : "tablet"];
   const liveCapture = state.status === "capturing" ? state.liveCapture : undefined;
   return (
     <Card style={[styles.card, isCompact && styles.compactCard, { maxHeight }]}>
@@ -76,7 +76,7 @@ function LegendText({ text }: { text: string }): ReactElement {
       variant="caption"
       weight={800}
       color={colors.secondaryText}
-      maxFontSizeMultiplier={MAXIMUM_CHART_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
     >
       {text}
     </AppText>

@@ -9,7 +9,7 @@ import { useAccessibilityFocus } from "@/hooks/useAccessibilityFocus";
 import { colors } from "@/theme/colors";
 import { radii, shadows, spacing } from "@/theme/layout";
 
-import { MAXIMUM_CONTROL_FONT_SCALE } from "./RoundButton";
+import { MAX_CONTROL_FONT_SCALE } from "./RoundButton";
 import { useIsCompactLayout } from "./useIsCompactLayout";
 
 const DIAMETER = 104;
@@ -52,7 +52,7 @@ export function MicrophoneButton({
         weight={800}
         color={colors.inverseText}
         align="center"
-        maxFontSizeMultiplier={MAXIMUM_CONTROL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       >
         {t(isCapturing ? "practice.done" : "practice.speak")}
       </AppText>

@@ -16,7 +16,7 @@ import {
 } from "@/domain/pauseMarks";
 import { colors, topicColors } from "@/theme/colors";
 import { radii, spacing } from "@/theme/layout";
-import { MAXIMUM_CHART_FONT_SCALE } from "@/theme/typography";
+import { MAX_CHART_FONT_SCALE } from "@/theme/typography";
 
 const BAR_HEIGHT = 10;
 const MARK_SIZE = 20;
@@ -88,7 +88,7 @@ export function PauseTimeline({ sentence, attempt }: PauseTimelineProps): ReactE
               variant="caption"
               weight={800}
               color={APPEARANCE_BY_STATUS[status].color}
-              maxFontSizeMultiplier={MAXIMUM_CHART_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
             >
               {t(`rhythm.pauses.${status}`)}
             </AppText>

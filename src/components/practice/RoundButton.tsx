@@ -9,7 +9,7 @@ import { colors, DISABLED_OPACITY } from "@/theme/colors";
 import { sizes, spacing } from "@/theme/layout";
 
 /** The controls are pinned, so their labels must leave room for the content above. */
-export const MAXIMUM_CONTROL_FONT_SCALE = 1.4;
+export const MAX_CONTROL_FONT_SCALE = 1.4;
 
 interface RoundButtonProps extends Omit<TouchableProps, "children" | "style"> {
   label: string;
@@ -30,7 +30,7 @@ export function RoundButton({ label, icon, ...touchableProps }: RoundButtonProps
         weight={800}
         color={colors.inverseText}
         align="center"
-        maxFontSizeMultiplier={MAXIMUM_CONTROL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       >
         {label}
       </AppText>

@@ -25,7 +25,7 @@ const NEEDLE_TIMING = { duration: 700, easing: Easing.out(Easing.cubic) };
 
 /** Each category spans this angle. Angles are in radians, clockwise from straight up. */
 const SEGMENT_ANGLE = Math.PI / 3;
-const MAXIMUM_NEEDLE_ANGLE = 1.35 * SEGMENT_ANGLE;
+const MAX_NEEDLE_ANGLE = 1.35 * SEGMENT_ANGLE;
 const CATEGORIES: SpeedCategory[] = ["slow", "natural", "fast"];
 
 const createArcPath = arc().cornerRadius(ARC_THICKNESS / 2);
@@ -49,10 +49,10 @@ export function SpeedGauge({ speedRatio, speedCategory }: SpeedGaugeProps): Reac
   const { t } = useTranslation();
   const targetAngle = clamp(
     ((speedRatio - 1) / SPEED_TOLERANCE) * (SEGMENT_ANGLE / 2),
-    -MAXIMUM_NEEDLE_ANGLE,
-    MAXIMUM_NEEDLE_ANGLE,
+    -MAX_NEEDLE_ANGLE,
+    MAX_NEEDLE_ANGLE,
   );
-  const angle = useSharedValue(-MAXIMUM_NEEDLE_ANGLE);
+  const angle = useSharedValue(-MAX_NEEDLE_ANGLE);
   useEffect(() => angle.set(withTiming(targetAngle, NEEDLE_TIMING)), [angle, targetAngle]);
   const rotation = useAnimatedStyle(() => ({
     transform: [{ rotate: `${angle.get().toFixed(3)}rad` }],

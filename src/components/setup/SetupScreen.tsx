@@ -14,7 +14,7 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useUpdateSettings } from "@/hooks/useSettings";
 import { colors } from "@/theme/colors";
 import { sizes, spacing } from "@/theme/layout";
-import { MAXIMUM_TITLE_FONT_SCALE } from "@/theme/typography";
+import { MAX_TITLE_FONT_SCALE } from "@/theme/typography";
 
 import { LanguageSwitcher } from "./LanguageSwitcher";
 import { SetupArtwork } from "./SetupArtwork";
@@ -73,7 +73,7 @@ export function SetupScreen(): ReactElement {
         <AppText
           role="heading"
           variant={isShortWindow ? "subtitle" : "title"}
-          maxFontSizeMultiplier={MAXIMUM_TITLE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         >
           {title}
         </AppText>

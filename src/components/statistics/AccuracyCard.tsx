@@ -15,7 +15,7 @@ import { spacing } from "@/theme/layout";
 export const PATTERN_BADGE_SIZE = 36;
 
 /** At a font scale of 1. The percentage moves to its own line if it would leave the name less. */
-const NAME_MINIMUM_WIDTH = 120;
+const NAME_MIN_WIDTH = 120;
 
 interface AccuracyCardProps {
   accuracies: Record<Pattern, PatternAccuracy>;
@@ -65,7 +65,7 @@ function AccuracyRow({
           <AppText
             variant="secondary"
             weight={800}
-            style={[styles.name, { flexBasis: NAME_MINIMUM_WIDTH * fontScale }]}
+            style={[styles.name, { flexBasis: NAME_MIN_WIDTH * fontScale }]}
           >
             {patternName}
           </AppText>

@@ -4,7 +4,7 @@ import { LIVELY_THRESHOLD_SEMITONES } from "@/analysis/constants";
 import type { LivelinessTrendDay } from "@/domain/statistics";
 
 /** The scale extends at least this far to each side of the threshold, so both zones are visible. */
-const MINIMUM_ZONE_SEMITONES = 1;
+const MIN_ZONE_SEMITONES = 1;
 
 export interface TrendPoint {
   localDate: string;
@@ -31,8 +31,8 @@ export function computeTrendLayout(
   { width, height, inset }: TrendPlotSize,
 ): TrendLayout {
   const dailyMeans = trend.flatMap((day) => day.meanLivelinessSemitones ?? []);
-  const minimum = Math.min(LIVELY_THRESHOLD_SEMITONES - MINIMUM_ZONE_SEMITONES, ...dailyMeans);
-  const maximum = Math.max(LIVELY_THRESHOLD_SEMITONES + MINIMUM_ZONE_SEMITONES, ...dailyMeans);
+  const minimum = Math.min(LIVELY_THRESHOLD_SEMITONES - MIN_ZONE_SEMITONES, ...dailyMeans);
+  const maximum = Math.max(LIVELY_THRESHOLD_SEMITONES + MIN_ZONE_SEMITONES, ...dailyMeans);
   const getX = (dayIndex: number): number =>
     inset + (dayIndex / (trend.length - 1)) * (width - 2 * inset);
   const getY = (semitones: number): number =>

@@ -9,7 +9,7 @@ import { useFontScale } from "@/theme/fontScale";
 import {
   getFontSize,
   getFontStyle,
-  MAXIMUM_FONT_SCALE,
+  MAX_FONT_SCALE,
   textVariants,
   type FontWeight,
   type TextVariant,
@@ -32,7 +32,7 @@ export function AppText({
   align,
   language,
   allowFontScaling = true,
-  maxFontSizeMultiplier = MAXIMUM_FONT_SCALE,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   style,
   ...textProps
 }: AppTextProps): ReactElement {

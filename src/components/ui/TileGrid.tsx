@@ -3,12 +3,12 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { useFontScale } from "@/theme/fontScale";
 import { spacing } from "@/theme/layout";
-import { MAXIMUM_ROW_LAYOUT_FONT_SCALE } from "@/theme/typography";
+import { MAX_ROW_LAYOUT_FONT_SCALE } from "@/theme/typography";
 
 /** Two columns of tiles, or one column with large text. A tile with `flexGrow` fills its cell. */
 export function TileGrid({ style, children, ...viewProps }: ViewProps): ReactElement {
   const fontScale = useFontScale();
-  const cellStyle = fontScale > MAXIMUM_ROW_LAYOUT_FONT_SCALE ? styles.fullCell : styles.halfCell;
+  const cellStyle = fontScale > MAX_ROW_LAYOUT_FONT_SCALE ? styles.fullCell : styles.halfCell;
   return (
     <View style={[styles.grid, style]} {...viewProps}>
       {Children.map(children, (tile) => (

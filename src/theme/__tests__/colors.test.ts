@@ -2,7 +2,7 @@ import { hex as getContrastRatio } from "wcag-contrast";
 
 import { colors, primaryColors, topicColors } from "../colors";
 
-const MINIMUM_TEXT_CONTRAST = 4.5;
+const MIN_TEXT_CONTRAST = 4.5;
 
 const TEXT_COLORS = [
   colors.text,
@@ -29,8 +29,6 @@ const TEXT_AND_BACKGROUND_PAIRS = [
 it.each(TEXT_AND_BACKGROUND_PAIRS)(
   "keeps text in %s readable on %s",
   (textColor, backgroundColor) => {
-    expect(getContrastRatio(textColor, backgroundColor)).toBeGreaterThanOrEqual(
-      MINIMUM_TEXT_CONTRAST,
-    );
+    expect(getContrastRatio(textColor, backgroundColor)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   },
 );
