@@ -45,6 +45,15 @@ module.exports = defineConfig([
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-explicit-any": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            ":matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=' ']",
+          message:
+            "React Native rejects a string outside <Text>, although the browser ignores a space.",
+        },
+      ],
       "import/no-restricted-paths": [
         "error",
         {

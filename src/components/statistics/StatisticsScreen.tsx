@@ -57,7 +57,6 @@ function StatisticsContent(): ReactElement {
       <StreakCard />
       {statistics ? (
         <>
-          {" "}
           <AccuracyCard accuracies={statistics.patternAccuracies} />
           <WeakSpotsCard
             weakPatterns={statistics.weakPatterns}
