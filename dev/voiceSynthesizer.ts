@@ -1,4 +1,5 @@
 import { SAMPLE_RATE_HZ } from "@/analysis/constants";
+import { countSamples } from "@/analysis/countSamples";
 
 export interface Phrase {
   durationMs: number;
@@ -26,10 +27,6 @@ const VOWEL_SPECTRA = [
   [1, 0.7, 0.2, 0.1, 0.1, 0.2],
   [1, 0.9, 0.6, 0.3, 0.1, 0.05],
 ];
-
-function countSamples(durationMs: number): number {
-  return Math.round((durationMs * SAMPLE_RATE_HZ) / 1000);
-}
 
 /** Cosine interpolation of `values` at `position`, which runs from 0 up to but excluding 1. */
 function interpolate(values: number[], position: number): number {

@@ -1,8 +1,5 @@
 import { SAMPLE_RATE_HZ } from "@/analysis/constants";
-
-export function countSamples(durationMs: number): number {
-  return Math.round((durationMs * SAMPLE_RATE_HZ) / 1000);
-}
+import { countSamples } from "@/analysis/countSamples";
 
 export function getDurationMs(samples: Float32Array): number {
   return (samples.length * 1000) / SAMPLE_RATE_HZ;

@@ -29,7 +29,7 @@ function listFailures(checks: Check[]): string[] {
 }
 
 /** Returns the RMS distance of a clip's voiced frames from the model line, ignoring an offset. */
-export function measureContourError(
+function measureContourError(
   { contour, voicedSpan }: UtteranceAnalysis,
   { modelContour, audioOffsetMs }: Sentence,
   speed: ClipSpeed,

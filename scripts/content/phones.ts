@@ -1,6 +1,6 @@
 import type { Accent } from "@/domain/content";
 
-export const PRIMARY_STRESS = "'";
+const PRIMARY_STRESS = "'";
 export const SYLLABLE_BOUNDARY = "-";
 
 export type PhoneClass = "vowel" | "sonorant" | "fricative" | "release" | "closure" | "pause";

@@ -45,7 +45,7 @@ const DICTIONARY_CONSONANTS: Record<string, string> = {
 };
 
 /** Returns the word's ARPAbet pronunciations, in which a vowel ends with its stress digit. */
-export function findDictionaryVariants(spelling: string): string[] {
+function findDictionaryVariants(spelling: string): string[] {
   const keys = [spelling, ...[1, 2, 3, 4].map((index) => `${spelling}(${index})`)];
   return keys.flatMap((key) =>
     Object.hasOwn(dictionary, key) ? dictionary[key].split(" #")[0] : [],

@@ -1,4 +1,5 @@
-import { MAX_CAPTURE_DURATION_MS, SAMPLE_RATE_HZ } from "./constants";
+import { MAX_CAPTURE_DURATION_MS } from "./constants";
+import { countSamples } from "./countSamples";
 import { findTimeout } from "./endpoint";
 import { LiveTracker } from "./liveTracker";
 import { Recording } from "./recording";
@@ -12,7 +13,7 @@ const METER_FRAME_COUNT = 3;
 
 /** Analyzes one capture incrementally. The size of the chunks does not affect any result. */
 export class CaptureAnalyzer {
-  private readonly recording = new Recording((MAX_CAPTURE_DURATION_MS * SAMPLE_RATE_HZ) / 1000);
+  private readonly recording = new Recording(countSamples(MAX_CAPTURE_DURATION_MS));
   private readonly liveTracker = new LiveTracker();
   private stopReason: StopReason | null = null;
 

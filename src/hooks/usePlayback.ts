@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from "react";
 import { Easing, useSharedValue, withTiming, type SharedValue } from "react-native-reanimated";
 
-import { SAMPLE_RATE_HZ } from "@/analysis/constants";
+import { countSamples } from "@/analysis/countSamples";
 import type { TimeRange } from "@/analysis/types";
 import { getClipAsset } from "@/data/course";
 import { SLOW_TIME_SCALE, type Accent, type ClipSpeed, type Sentence } from "@/domain/content";
@@ -12,7 +12,6 @@ import { useServices } from "./useServices";
 
 /** Audio kept before and after the speech in a replay, so that no soft consonant is cut. */
 const REPLAY_MARGIN_MS = 200;
-const SAMPLES_PER_MS = SAMPLE_RATE_HZ / 1000;
 const POSITION_TIMING = { duration: PLAYBACK_PROGRESS_INTERVAL_MS, easing: Easing.linear };
 
 export type PlaybackSource = ClipSpeed | "attempt";
@@ -75,10 +74,7 @@ export function usePlayback(): Playback {
     const startMs = Math.max(0, speechSpan.startMs - REPLAY_MARGIN_MS);
     const endMs = speechSpan.endMs + REPLAY_MARGIN_MS;
     const listener = beginSound("attempt", (audioMs) => startMs + audioMs);
-    playback.playSamples(
-      samples.subarray(startMs * SAMPLES_PER_MS, endMs * SAMPLES_PER_MS),
-      listener,
-    );
+    playback.playSamples(samples.subarray(countSamples(startMs), countSamples(endMs)), listener);
   }
 
   return {

@@ -39,11 +39,7 @@ export function SentencePractice({
 }: SentencePracticeProps): ReactElement {
   const navigation = useRootNavigation();
   const playback = usePlayback();
-  const attempt = useAttempt({
-    sentence,
-    playback,
-    onResult,
-  });
+  const attempt = useAttempt({ sentence, playback, onResult });
   const { state } = attempt;
   const isCapturing = isCaptureActive(state);
   const scoredAttempt = state.status === "scored" ? state.attempt : undefined;
@@ -93,7 +89,7 @@ export function SentencePractice({
         state={state}
         alignedAttempt={alignedAttempt}
       />
-      <View key={state.status} style={styles.content} onLayout={onStatusLayout}>
+      <View style={styles.content} onLayout={onStatusLayout}>
         <PracticeStatus
           sentence={sentence}
           state={state}

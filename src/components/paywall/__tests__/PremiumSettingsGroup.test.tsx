@@ -1,16 +1,12 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
+import { openTab } from "@/__tests__/openTab";
 import { advanceTime, changeAppState, pressControl, renderApp } from "@/__tests__/renderApp";
 import { answerGate } from "@/components/parental-gate/__tests__/answerGate";
 import { BILLING_TIMEOUT_MS } from "@/hooks/useBilling";
 import { BillingError } from "@/services/billing";
 
 import { createFakeBilling, type FakeBilling } from "../../../../dev/billing.fake";
-
-async function openTab(name: string): Promise<void> {
-  fireEvent.press(screen.getByLabelText(name));
-  await advanceTime(500);
-}
 
 async function openSettings({ premium = false } = {}): Promise<FakeBilling> {
   jest.setSystemTime(new Date(2027, 0, 11, 12));
